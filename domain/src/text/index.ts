@@ -1,0 +1,3 @@
+export * from './locale';
+export * from './searchText';
+export * from './textSchema';
