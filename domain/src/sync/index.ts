@@ -1,1 +1,15 @@
-export {};
+export * from './genogramIntegrity';
+export * from './json';
+export * from './kinds/beliefWorksheet';
+export * from './kinds/completion';
+export * from './kinds/dailyCard';
+export * from './kinds/favourite';
+export * from './kinds/genogramPerson';
+export * from './kinds/genogramRelation';
+export * from './kinds/journalEntry';
+export * from './kinds/lessonProgress';
+export * from './kinds/questionnaireAttempt';
+export * from './kinds/safetyPlan';
+export * from './parseRecordData';
+export * from './recordError';
+export * from './recordKinds';

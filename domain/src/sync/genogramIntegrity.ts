@@ -1,0 +1,81 @@
+import type { GenogramRelationData } from './kinds/genogramRelation';
+import type { GenogramViolationCode } from './recordError';
+import type { RecordKind, RecordWrite } from './recordKinds';
+
+export const MAX_PERSON_COUNT = 200;
+export const GENOGRAM_KINDS: RecordKind[] = ['genogramPerson', 'genogramRelation'];
+
+type RelationEdge = Pick<GenogramRelationData, 'fromId' | 'toId' | 'kind'>;
+
+/** The people and relations that are not deleted. `relations` is keyed by record id. */
+export type GenogramGraph = { personIds: Set<string>; relations: Map<string, RelationEdge> };
+
+const isSameEdge = (left: RelationEdge, right: RelationEdge): boolean => {
+  if (left.kind !== right.kind) return false;
+  if (left.fromId === right.fromId && left.toId === right.toId) return true;
+  return left.kind !== 'parent' && left.fromId === right.toId && left.toId === right.fromId;
+};
+
+const isAncestor = (relations: RelationEdge[], ancestorId: string, descendantId: string): boolean => {
+  const childIdsByParentId = new Map<string, string[]>();
+  for (const { kind, fromId, toId } of relations) {
+    if (kind === 'parent') childIdsByParentId.set(fromId, [...(childIdsByParentId.get(fromId) ?? []), toId]);
+  }
+  // A Set iterates over values that are added during the iteration, which makes this a breadth-first search.
+  const visitedIds = new Set([ancestorId]);
+  for (const personId of visitedIds) childIdsByParentId.get(personId)?.forEach((childId) => visitedIds.add(childId));
+  return visitedIds.has(descendantId);
+};
+
+/** Returns the rule that saving `relation` under `relationId` would break, or null. */
+export const findRelationViolation = (
+  graph: GenogramGraph,
+  relationId: string,
+  relation: RelationEdge
+): GenogramViolationCode | null => {
+  const { kind, fromId, toId } = relation;
+  if (fromId === toId) return 'self_relation';
+  if (!graph.personIds.has(fromId) || !graph.personIds.has(toId)) return 'missing_person';
+  const otherRelations = [...graph.relations].filter(([id]) => id !== relationId).map(([, other]) => other);
+  if (otherRelations.some((other) => isSameEdge(other, relation))) return 'duplicate_relation';
+  if (kind === 'parent' && isAncestor(otherRelations, toId, fromId)) return 'ancestor_cycle';
+  return null;
+};
+
+/** Returns the rule that `write` would break, or null. Deletions and other kinds break none. */
+export const findGenogramViolation = (graph: GenogramGraph, write: RecordWrite): GenogramViolationCode | null => {
+  if (!write.data) return null;
+  if (write.kind === 'genogramRelation') return findRelationViolation(graph, write.id, write.data);
+  const isNewPerson = write.kind === 'genogramPerson' && !graph.personIds.has(write.id);
+  return isNewPerson && graph.personIds.size >= MAX_PERSON_COUNT ? 'person_limit' : null;
+};
+
+/** Mutates `graph`. Returns the ids of the relations that the deletion of a person cascades to. */
+export const applyGenogramWrite = (graph: GenogramGraph, write: RecordWrite): string[] => {
+  if (write.kind === 'genogramRelation') {
+    if (write.data) graph.relations.set(write.id, write.data);
+    else graph.relations.delete(write.id);
+  }
+  if (write.kind !== 'genogramPerson') return [];
+  if (write.data) {
+    graph.personIds.add(write.id);
+    return [];
+  }
+  graph.personIds.delete(write.id);
+  const cascadedIds = [...graph.relations]
+    .filter(([, { fromId, toId }]) => fromId === write.id || toId === write.id)
+    .map(([id]) => id);
+  cascadedIds.forEach((id) => graph.relations.delete(id));
+  return cascadedIds;
+};
+
+/** Ignores tombstones and records of other kinds. */
+export const createGenogramGraph = (records: RecordWrite[]): GenogramGraph => {
+  const graph: GenogramGraph = { personIds: new Set(), relations: new Map() };
+  records.filter(({ data }) => data).forEach((record) => applyGenogramWrite(graph, record));
+  return graph;
+};
+
+/** Sort key of a write: people before relations, and within each, deletions first because they free capacity. */
+export const getWriteRank = (kind: RecordKind, isDeletion: boolean): number =>
+  (kind === 'genogramRelation' ? 2 : 0) + (isDeletion ? 0 : 1);

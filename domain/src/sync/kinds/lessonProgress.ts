@@ -1,0 +1,17 @@
+import { type InferType, object } from 'yup';
+
+import { createTextSchema } from '../../text';
+import { createDictionarySchema, idSchema, timestampSchema } from '../fieldSchemas';
+
+const MAX_ANSWER_COUNT = 12;
+
+/** The record id is `lessonId`. */
+export const lessonProgressSchema = object({
+  lessonId: idSchema.required('required'),
+  /** Null while the lesson is unfinished. */
+  completedAt: timestampSchema.nullable().default(null),
+  /** Maps the id of an exercise prompt to the user's text. */
+  answers: createDictionarySchema(createTextSchema(), MAX_ANSWER_COUNT)
+});
+
+export type LessonProgressData = InferType<typeof lessonProgressSchema>;
