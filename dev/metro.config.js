@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../tools/build/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
