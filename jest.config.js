@@ -32,6 +32,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'app',
       preset: 'jest-expo',
+      setupFiles: ['<rootDir>/test/support/setupApp.ts'],
       testMatch: [`<rootDir>/{${APP_DIRECTORIES}}/**/*.test.{ts,tsx}`]
     },
     {

@@ -20,6 +20,14 @@ export const COLORS = {
 
 export type ColorName = keyof typeof COLORS;
 
+export const SKY_COLORS = {
+  sea: { zenith: '#0E1F31', horizon: '#2F7D76' },
+  deep: { zenith: '#0D1C2B', horizon: '#1F5252' },
+  dusk: { zenith: '#101F34', horizon: '#45669A' },
+  ember: { zenith: '#1A1C2C', horizon: '#86504A' },
+  violet: { zenith: '#151B33', horizon: '#63508F' }
+} as const;
+
 export const FONTS = {
   regular: 'Lato_400Regular',
   bold: 'Lato_700Bold',

@@ -1,6 +1,7 @@
 import { fileSharing } from './fileSharing/fileSharing';
+import { mediaFiles } from './mediaFiles/mediaFiles';
 import { secrets } from './secrets/secrets';
 import { storage } from './storage/storage';
 
 /** The platform adapters that the release entry and the dev entry share. */
-export const deviceServices = { fileSharing, secrets, storage };
+export const deviceServices = { fileSharing, mediaFiles, secrets, storage };

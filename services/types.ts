@@ -1,4 +1,5 @@
 import type { FileSharing } from './fileSharing/types';
+import type { MediaFiles } from './mediaFiles/types';
 import type { SecretStorage } from './secrets/types';
 import type { KeyValueStorage } from './storage/types';
 import type { Billing } from './billing';
@@ -10,6 +11,7 @@ export type Services = {
   storage: KeyValueStorage;
   secrets: SecretStorage;
   fileSharing: FileSharing;
+  mediaFiles: MediaFiles;
   billing?: Billing;
   push?: Push;
 };

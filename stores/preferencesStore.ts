@@ -1,6 +1,9 @@
+import { Platform } from 'react-native';
+import { getLocales } from 'expo-localization';
+import { i18n } from '@/locales/i18n';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import type { Locale } from '@leeward/domain';
+import { type Locale, resolveLocale } from '@leeward/domain';
 
 import { createPersistStorage } from './persistStorage';
 
@@ -15,3 +18,16 @@ export const usePreferencesStore = create<Preferences>()(
     skipHydration: true
   })
 );
+
+/** Switches the app to the chosen language, or to the device's language if none was chosen. */
+const applyLocale = (): void => {
+  const locale = usePreferencesStore.getState().locale ?? resolveLocale(getLocales()[0].languageTag);
+  if (locale !== i18n.language) void i18n.changeLanguage(locale);
+  if (Platform.OS === 'web') document.documentElement.lang = locale;
+};
+
+export const restorePreferences = async (): Promise<void> => {
+  await usePreferencesStore.persist.rehydrate();
+  applyLocale();
+  usePreferencesStore.subscribe(applyLocale);
+};

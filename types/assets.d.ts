@@ -13,3 +13,5 @@ declare module '*.wasm' {
   const asset: string;
   export default asset;
 }
+
+declare module '*.css';

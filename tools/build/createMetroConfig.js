@@ -8,6 +8,8 @@ const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 const createMetroConfig = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [REPOSITORY_ROOT];
+  // The API URL is inlined at transform time, and Metro's cache key does not include it.
+  config.cacheVersion = `api-url:${process.env.EXPO_PUBLIC_API_URL ?? '/api'}`;
   config.resolver.assetExts.push('wasm');
   // With inline requires a module is evaluated at first use, so a screen's code runs only when it opens.
   config.transformer.getTransformOptions = async () => ({

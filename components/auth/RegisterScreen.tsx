@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const RegisterScreen = () => <Screen title="PLACEHOLDER Register">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const ResetPasswordScreen = () => <Screen title="PLACEHOLDER ResetPassword">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const SignInScreen = () => <Screen title="PLACEHOLDER SignIn">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const BeliefsScreen = () => <Screen title="PLACEHOLDER Beliefs">{null}</Screen>;

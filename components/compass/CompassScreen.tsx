@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const CompassScreen = () => <Screen title="PLACEHOLDER Compass">{null}</Screen>;

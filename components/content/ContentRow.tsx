@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { usePlayItem } from '@/hooks/usePlayItem';
+import playIcon from '@iconify-icons/mdi/play-circle';
+import type { ContentItem } from '@leeward/domain';
+
+import { ContentCover } from './ContentCover';
+
+type Props = { item: ContentItem; /** Shown below the row, inside its card. */ children?: ReactNode };
+
+export const ContentRow = ({ item, children }: Props) => {
+  const { t } = useTranslation();
+  const playItem = usePlayItem();
+  return (
+    <Card onPress={() => playItem(item)} hasPadding={false}>
+      <View className="flex-row items-center gap-3 p-2.5">
+        <ContentCover coverUrl={item.coverUrl} />
+        <View className="flex-1">
+          <Text variant="strong">{item.title}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="small" color="mist">
+              {t(`contentTypes.${item.type}`)} ·{' '}
+              {t('minutes', { count: Math.max(1, Math.round(item.durationSec / 60)) })}
+            </Text>
+            {item.isPremium && <Tag isCompact color="lamp" label={t('premium')} />}
+          </View>
+        </View>
+        <Icon icon={playIcon} color="sea" size={32} />
+      </View>
+      {children}
+    </Card>
+  );
+};

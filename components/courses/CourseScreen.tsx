@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const CourseScreen = () => <Screen title="PLACEHOLDER Course">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const CoursesScreen = () => <Screen title="PLACEHOLDER Courses">{null}</Screen>;

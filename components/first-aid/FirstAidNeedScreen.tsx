@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const FirstAidNeedScreen = () => <Screen title="PLACEHOLDER FirstAidNeed">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const GenogramScreen = () => <Screen title="PLACEHOLDER Genogram">{null}</Screen>;

@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const CrisisBanner = (_props: { text: string }) => null;

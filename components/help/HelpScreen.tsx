@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const HelpScreen = () => <Screen title="PLACEHOLDER Help">{null}</Screen>;

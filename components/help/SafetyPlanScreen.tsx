@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const SafetyPlanScreen = () => <Screen title="PLACEHOLDER SafetyPlan">{null}</Screen>;

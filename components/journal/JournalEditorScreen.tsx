@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const JournalEditorScreen = () => <Screen title="PLACEHOLDER JournalEditor">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const JournalPatternsScreen = () => <Screen title="PLACEHOLDER JournalPatterns">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const JournalScreen = () => <Screen title="PLACEHOLDER Journal">{null}</Screen>;

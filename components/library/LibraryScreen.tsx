@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const LibraryScreen = () => <Screen title="PLACEHOLDER Library">{null}</Screen>;

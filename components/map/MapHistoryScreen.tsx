@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const MapHistoryScreen = () => <Screen title="PLACEHOLDER MapHistory">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const MapScreen = () => <Screen title="PLACEHOLDER Map">{null}</Screen>;

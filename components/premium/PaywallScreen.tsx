@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const PaywallScreen = () => <Screen title="PLACEHOLDER Paywall">{null}</Screen>;

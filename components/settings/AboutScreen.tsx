@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const AboutScreen = () => <Screen title="PLACEHOLDER About">{null}</Screen>;

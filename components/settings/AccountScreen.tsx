@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const AccountScreen = () => <Screen title="PLACEHOLDER Account">{null}</Screen>;

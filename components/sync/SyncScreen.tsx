@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const SyncScreen = () => <Screen title="PLACEHOLDER Sync">{null}</Screen>;

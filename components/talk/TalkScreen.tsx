@@ -1,0 +1,3 @@
+import { Screen } from '@/components/ui/Screen';
+
+export const TalkScreen = () => <Screen title="PLACEHOLDER Talk">{null}</Screen>;

@@ -1,0 +1,38 @@
+import { type TextInputProps, View } from 'react-native';
+import { CodeField } from 'react-native-confirmation-code-field';
+import { clsx } from 'clsx';
+
+import { Text } from './Text';
+
+type Props = Pick<TextInputProps, 'keyboardType' | 'autoComplete' | 'autoFocus' | 'onSubmitEditing'> & {
+  label: string;
+  length: number;
+  value: string;
+  /** Receives the raw text, which the caller normalizes: a pasted code may contain spaces. */
+  onChangeText: (text: string) => void;
+};
+
+export const CodeInput = ({ label, length, ...inputProps }: Props) => (
+  <CodeField
+    aria-label={label}
+    cellCount={length}
+    // The library's default is `cellCount`, which would truncate a pasted code before it is normalized.
+    maxLength={undefined}
+    autoCapitalize="characters"
+    keyboardAppearance="dark"
+    rootStyle={{ gap: 8 }}
+    renderCell={({ index, symbol, isFocused }) => (
+      <View
+        key={index}
+        aria-hidden
+        className={clsx(
+          'min-h-14 flex-1 items-center justify-center rounded-control border bg-surface',
+          isFocused ? 'border-sea' : 'border-outline'
+        )}
+      >
+        <Text variant="heading">{symbol}</Text>
+      </View>
+    )}
+    {...inputProps}
+  />
+);

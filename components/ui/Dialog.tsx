@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Dialog as PaperDialog } from 'react-native-paper';
+import { RADII } from '@/constants/tokens';
+
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+type Props = { isOpen: boolean; title: string; onClose: () => void; children: ReactNode };
+
+export const Dialog = ({ isOpen, title, onClose, children }: Props) =>
+  isOpen && (
+    <Overlay label={title} onClose={onClose}>
+      <PaperDialog
+        visible
+        onDismiss={onClose}
+        style={{ alignSelf: 'center', width: '88%', maxWidth: 420, maxHeight: '90%', borderRadius: RADII.card }}
+      >
+        <ScrollView contentContainerClassName="gap-3 px-5 pb-5" keyboardShouldPersistTaps="handled">
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+      </PaperDialog>
+    </Overlay>
+  );

@@ -1,0 +1,31 @@
+import { Pressable, View } from 'react-native';
+import { clsx } from 'clsx';
+import checkedIcon from '@iconify-icons/mdi/check-circle';
+import uncheckedIcon from '@iconify-icons/mdi/circle-outline';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+type Props = { label: string; description?: string; isSelected: boolean; onPress: () => void };
+
+export const RadioOption = ({ label, description, isSelected, onPress }: Props) => (
+  <Pressable
+    role="radio"
+    aria-checked={isSelected}
+    onPress={() => onPress()}
+    className={clsx(
+      'min-h-12 flex-row items-center gap-3 rounded-control border px-4 py-2.5 active:opacity-70',
+      isSelected ? 'border-sea bg-sea/10' : 'border-line bg-surface'
+    )}
+  >
+    <Icon icon={isSelected ? checkedIcon : uncheckedIcon} size={22} color={isSelected ? 'sea' : 'outline'} />
+    <View className="flex-1">
+      <Text variant="strong">{label}</Text>
+      {description ? (
+        <Text variant="small" color="mist">
+          {description}
+        </Text>
+      ) : null}
+    </View>
+  </Pressable>
+);

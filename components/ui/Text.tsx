@@ -1,0 +1,30 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { clsx } from 'clsx';
+import { type ColorName, COLORS } from '@/constants/tokens';
+
+const VARIANT_CLASSES = {
+  display: 'font-black text-[2.5rem] leading-[3rem]',
+  title: 'font-black text-[1.75rem] leading-[2.125rem]',
+  heading: 'font-bold text-[1.25rem] leading-[1.625rem]',
+  strong: 'font-bold text-[1rem] leading-[1.375rem]',
+  body: 'font-regular text-[1rem] leading-[1.5rem]',
+  small: 'font-regular text-[0.875rem] leading-[1.25rem]',
+  smallStrong: 'font-bold text-[0.875rem] leading-[1.25rem]',
+  caption: 'font-regular text-[0.75rem] leading-[1.125rem]',
+  overline: 'font-bold text-[0.75rem] uppercase leading-[1rem] tracking-[1px]',
+  quote: 'font-quote text-[1.25rem] leading-[1.75rem]'
+};
+
+// Text that is already large scales less, as in the system's own styles, so that a word still fits on a line.
+const LARGE_TEXT_MAX_SCALE = 1.4;
+
+type Props = TextProps & { variant?: keyof typeof VARIANT_CLASSES; color?: ColorName };
+
+export const Text = ({ variant = 'body', color = 'ink', className, style, ...props }: Props) => (
+  <NativeText
+    className={clsx(VARIANT_CLASSES[variant], className)}
+    style={[{ color: COLORS[color] }, style]}
+    maxFontSizeMultiplier={variant === 'display' || variant === 'title' ? LARGE_TEXT_MAX_SCALE : undefined}
+    {...props}
+  />
+);

@@ -1,0 +1,4 @@
+import type { Billing } from '@/services/billing';
+
+// PLACEHOLDER
+export const sandboxBilling: Billing | undefined = undefined;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export const useIsPremium = (): boolean => false;
+
+export const useEntitlementLifecycle = (): void => undefined;
