@@ -1,1 +1,14 @@
-export {};
+export * from './diagram/createDiagramLines';
+export * from './diagram/hitTesting';
+export * from './diagram/notation';
+export * from './editing/edit';
+export * from './editing/history';
+export * from './editing/operations';
+export * from './editing/personForm';
+export * from './editing/relations';
+export * from './genogram';
+export { type Point, type Rectangle, type Size, snapToGrid } from './geometry';
+export * from './highlight';
+export * from './kinship';
+export * from './layout/computeLayout';
+export * from './metrics';

@@ -1,0 +1,18 @@
+import { GRID_SIZE } from './metrics';
+
+export type Point = { x: number; y: number };
+export type Size = { width: number; height: number };
+export type Rectangle = Point & Size;
+export type Interval = { start: number; end: number };
+
+export const getDistance = (from: Point, to: Point): number => Math.hypot(to.x - from.x, to.y - from.y);
+
+export const getMean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
+
+export const getExtent = (values: number[]): Interval => ({ start: Math.min(...values), end: Math.max(...values) });
+
+export const getMidpoint = ({ start, end }: Interval): number => (start + end) / 2;
+
+// Adding 0 converts -0, which JSON does not preserve, to 0.
+export const snapToGrid = (value: number, gridSize: number = GRID_SIZE): number =>
+  Math.round(value / gridSize) * gridSize + 0;
