@@ -5,6 +5,11 @@ import type { KeyValueStorage } from './types';
 // IndexedDB, because AsyncStorage in a browser is localStorage, which holds about 5 MB.
 const store = createStore('leeward', 'values');
 
+const createPrefixRange = (prefix: string) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+
+const readKeys = async (objectStore: IDBObjectStore, prefix: string) =>
+  (await promisifyRequest(objectStore.getAllKeys(createPrefixRange(prefix)))).map(String);
+
 export const storage: KeyValueStorage = {
   getItem: async (key) => (await get<string>(key, store)) ?? null,
   getItems: async (keys) => (await getMany<string | undefined>([...keys], store)).map((value) => value ?? null),
@@ -15,9 +20,13 @@ export const storage: KeyValueStorage = {
       store
     ),
   removeItems: (keys) => delMany([...keys], store),
-  listKeys: async (prefix) => {
-    const keyRange = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
-    const keys = await store('readonly', (objectStore) => promisifyRequest(objectStore.getAllKeys(keyRange)));
-    return keys.map(String);
-  }
+  listKeys: (prefix) => store('readonly', (objectStore) => readKeys(objectStore, prefix)),
+  listEntries: (prefix) =>
+    store('readonly', async (objectStore) => {
+      const [keys, values] = await Promise.all([
+        readKeys(objectStore, prefix),
+        promisifyRequest(objectStore.getAll(createPrefixRange(prefix)))
+      ]);
+      return keys.map((key, index) => [key, values[index]] as const);
+    })
 };

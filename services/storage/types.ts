@@ -8,4 +8,14 @@ export type KeyValueStorage = {
   setItems: (entries: readonly StorageEntry[]) => Promise<void>;
   removeItems: (keys: readonly string[]) => Promise<void>;
   listKeys: (prefix: string) => Promise<string[]>;
+  listEntries: (prefix: string) => Promise<StorageEntry[]>;
+};
+
+/** Coordinates the instances of the app that share one storage, such as two browser tabs. */
+export type StorageCoordinator = {
+  /** Runs the tasks of one `lockName` one at a time, in the order of the calls. */
+  runExclusive: <Result>(lockName: string, task: () => Promise<Result>) => Promise<Result>;
+  /** Tells the other instances that the values of `keys` have changed. */
+  publishChange: (keys: string[]) => void;
+  subscribeToChanges: (listener: (keys: string[]) => unknown) => () => void;
 };

@@ -36,6 +36,8 @@ export const findRelationViolation = (
   const { kind, fromId, toId } = relation;
   if (fromId === toId) return 'self_relation';
   if (!graph.personIds.has(fromId) || !graph.personIds.has(toId)) return 'missing_person';
+  const currentRelation = graph.relations.get(relationId);
+  if (currentRelation && isSameEdge(currentRelation, relation)) return null;
   const otherRelations = [...graph.relations].filter(([id]) => id !== relationId).map(([, other]) => other);
   if (otherRelations.some((other) => isSameEdge(other, relation))) return 'duplicate_relation';
   if (kind === 'parent' && isAncestor(otherRelations, toId, fromId)) return 'ancestor_cycle';
@@ -76,6 +78,10 @@ export const createGenogramGraph = (records: RecordWrite[]): GenogramGraph => {
   return graph;
 };
 
-/** Sort key of a write: people before relations, and within each, deletions first because they free capacity. */
-export const getWriteRank = (kind: RecordKind, isDeletion: boolean): number =>
-  (kind === 'genogramRelation' ? 2 : 0) + (isDeletion ? 0 : 1);
+type SortableWrite = { kind: RecordKind; data: object | null };
+
+const getWriteRank = ({ kind, data }: SortableWrite): number => (kind === 'genogramRelation' ? 2 : 0) + (data ? 1 : 0);
+
+/** Stable sort: people before relations, and within each, deletions first because they free capacity. */
+export const sortWrites = <Write extends SortableWrite>(writes: Write[]): Write[] =>
+  [...writes].sort((left, right) => getWriteRank(left) - getWriteRank(right));

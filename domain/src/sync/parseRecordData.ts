@@ -4,16 +4,20 @@ import { isPlainObject } from './fieldSchemas';
 import { RecordError, toValidationCode } from './recordError';
 import { RECORD_SCHEMAS, type RecordData, type RecordKind } from './recordKinds';
 
-/** Fills in defaults, drops unknown fields and validates without coercion. Throws a RecordError. */
+/** Fills in defaults and drops unknown fields, without validation. */
+export const normalizeRecordData = <Kind extends RecordKind>(kind: Kind, input: Record<string, unknown>) => {
+  const fields = Object.entries(RECORD_SCHEMAS[kind].fields as unknown as Record<string, Schema>).map(
+    ([name, fieldSchema]) => [name, input[name] === undefined ? fieldSchema.getDefault() : input[name]]
+  );
+  return Object.fromEntries(fields) as RecordData<Kind>;
+};
+
+/** Normalizes `input` and validates it without coercion. Throws a RecordError. */
 export const parseRecordData = <Kind extends RecordKind>(kind: Kind, input: unknown): RecordData<Kind> => {
   if (!isPlainObject(input)) throw new RecordError('invalid_value');
   const schema: AnyObjectSchema = RECORD_SCHEMAS[kind];
-  const fields = Object.entries<Schema>(schema.fields).map(([name, fieldSchema]) => [
-    name,
-    input[name] === undefined ? fieldSchema.getDefault() : input[name]
-  ]);
   try {
-    return schema.validateSync(Object.fromEntries(fields), { strict: true, disableStackTrace: true });
+    return schema.validateSync(normalizeRecordData(kind, input), { strict: true, disableStackTrace: true });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     throw new RecordError(toValidationCode(error.message), error.path);

@@ -1,0 +1,90 @@
+import type { KeyValueStorage } from '@/services/storage/types';
+import type { RecordKind, RecordReference } from '@leeward/domain';
+
+import { createEmptyRecord, deserializeValue, parseReference, serializeValue, type StorageKeys } from './deviceFormat';
+import { isEmptyRecord, isPendingRecord } from './deviceRecord';
+import type { DeviceRecord, SyncState } from './types';
+
+export const INITIAL_SYNC_STATE: SyncState = { cursor: null, epoch: null, clockOffsetMs: 0, lastSyncedAt: null };
+
+/** Reads and writes one user's records. The caller holds the storage lock. */
+export const createRecordStorage = (storage: KeyValueStorage, keys: StorageKeys, createId: () => string) => {
+  const corruptKeys = new Set<string>();
+
+  const deserializeRecord = (key: string, serialized: string | null): DeviceRecord => {
+    const record = deserializeValue<DeviceRecord>(serialized);
+    if (!record && serialized !== null) corruptKeys.add(key);
+    return record ?? createEmptyRecord(parseReference(key, keys.recordPrefix));
+  };
+
+  const readSyncState = async () => deserializeValue<SyncState>(await storage.getItem(keys.syncState));
+
+  const writeSyncState = (state: SyncState) => storage.setItem(keys.syncState, serializeValue(state));
+
+  /** Makes the next sync pull every record again. */
+  const resetCursor = async () => {
+    const state = await readSyncState();
+    if (state) await writeSyncState({ ...state, cursor: null, lastSyncedAt: null });
+  };
+
+  /** Moves each corrupt value to a key of its own, so that nothing overwrites it and the server's copy can return. */
+  const quarantineCorruptValues = async () => {
+    for (const key of corruptKeys) {
+      const serialized = await storage.getItem(key);
+      if (serialized !== null && !deserializeValue(serialized)) {
+        await storage.setItem(keys.getQuarantineKey(createId()), serialized);
+        await resetCursor();
+        await storage.removeItems([key]);
+      }
+      corruptKeys.delete(key);
+    }
+  };
+
+  /** Returns a record for each reference, in order. An absent or corrupt one is empty. */
+  const readRecords = async (references: RecordReference[]): Promise<DeviceRecord[]> => {
+    if (references.length === 0) return [];
+    const recordKeys = references.map(keys.getRecordKey);
+    const values = await storage.getItems(recordKeys);
+    return recordKeys.map((key, index) => deserializeRecord(key, values[index] ?? null));
+  };
+
+  const readAllRecords = async (kind?: RecordKind): Promise<DeviceRecord[]> => {
+    const entries = await storage.listEntries(kind ? `${keys.recordPrefix}${kind}:` : keys.recordPrefix);
+    return entries.map(([key, serialized]) => deserializeRecord(key, serialized));
+  };
+
+  const readPendingRecords = async (): Promise<DeviceRecord[]> => {
+    const markerKeys = await storage.listKeys(keys.markerPrefix);
+    return readRecords(markerKeys.map((key) => parseReference(key, keys.markerPrefix)));
+  };
+
+  // Markers are an index that spares the launch a full scan. Each is written before its record and removed after it,
+  // so an interrupted write can leave a surplus marker but never an unmarked pending record.
+  const writeRecords = async (records: DeviceRecord[]) => {
+    await quarantineCorruptValues();
+    const markers = records.filter(isPendingRecord).map((record) => [keys.getMarkerKey(record), '1'] as const);
+    const entries = records
+      .filter((record) => !isEmptyRecord(record))
+      .map((record) => [keys.getRecordKey(record), serializeValue(record)] as const);
+    const obsoleteKeys = [
+      ...records.filter(isEmptyRecord).map(keys.getRecordKey),
+      ...records.filter((record) => !isPendingRecord(record)).map(keys.getMarkerKey)
+    ];
+    if (markers.length > 0) await storage.setItems(markers);
+    if (entries.length > 0) await storage.setItems(entries);
+    if (obsoleteKeys.length > 0) await storage.removeItems(obsoleteKeys);
+  };
+
+  return {
+    readSyncState,
+    writeSyncState,
+    resetCursor,
+    quarantineCorruptValues,
+    readRecords,
+    readAllRecords,
+    readPendingRecords,
+    writeRecords
+  };
+};
+
+export type RecordStorage = ReturnType<typeof createRecordStorage>;
