@@ -11,15 +11,15 @@ script:
   - say:
       en: In a dry country, on the side of a mountain, twelve gardens went down the slope like a flight of stairs.
       es: En una tierra seca, en la ladera de una montaña, doce huertas bajaban por la pendiente como una escalera.
-  - pause: 2
+  - pause: 3
   - say:
       en: Above them was a spring, no thicker than a wrist. Its water ran in a stone channel, with a small wooden gate for each garden.
       es: Encima había un manantial, no más grueso que una muñeca. El agua corría por una acequia, con una compuerta de madera para cada huerta.
-  - pause: 2
+  - pause: 3
   - say:
       en: Whoever had the top garden looked after the gates. That was the custom, and for nine years it had been Rosa.
       es: Quien tenía la huerta de arriba cuidaba las compuertas. Era la costumbre, y desde hacía nueve años le tocaba a Rosa.
-  - pause: 2
+  - pause: 3
   - say:
       en: The rule was simple. Twelve gardens, twelve hours, from the bottom to the top. The keeper's own hour came last, at dusk.
       es: La regla era sencilla. Doce huertas, doce horas, de abajo arriba. La hora de la encargada era la última, al anochecer.
@@ -27,15 +27,15 @@ script:
   - say:
       en: Rosa was good at the work. She could tell from far away when a bean was thirsty, or when a neighbour was about to ask for something.
       es: Rosa hacía bien su trabajo. Sabía desde lejos cuándo una planta tenía sed, o cuándo un vecino estaba a punto de pedir algo.
-  - pause: 2
+  - pause: 3
   - say:
       en: It began with the miller's melons. They needed just a little longer, one hot week. Take some of my hour, said Rosa. I have plenty.
       es: Empezó con los melones del molinero. Necesitaban un poco más, una semana de calor. Toma de mi hora, dijo Rosa. A mí me sobra.
-  - pause: 2
+  - pause: 3
   - say:
       en: Then the teacher put in some young lemon trees. Then the family in the fourth garden had twins.
       es: Luego la maestra plantó unos limoneros. Luego la familia de la cuarta huerta tuvo gemelos.
-  - pause: 1
+  - pause: 2
   - say:
       en: I have plenty, said Rosa. She liked the way their faces eased when she said it.
       es: A mí me sobra, decía Rosa. Le gustaba cómo se les aflojaba la cara al oírlo.
@@ -51,7 +51,7 @@ script:
   - say:
       en: One day in late summer, Rosa turned her ankle on a loose stone. It was nothing serious, but she had to sit.
       es: Un día, al final del verano, Rosa se torció el tobillo con una piedra suelta. No era grave, pero tuvo que quedarse sentada.
-  - pause: 1
+  - pause: 2
   - say:
       en: So old Peter, from the bottom garden, climbed all the way up with a pot of stew. He pushed open the door in the wall.
       es: Así que el viejo Pedro, de la huerta de abajo, subió hasta arriba con una olla de guiso. Empujó la puerta del muro.
@@ -63,7 +63,7 @@ script:
   - say:
       en: It is not usually like this, said Rosa. Peter looked at the ground, which had clearly been like this for years.
       es: No suele estar así, dijo Rosa. Pedro miró el suelo, que sin duda llevaba años así.
-  - pause: 2
+  - pause: 3
   - say:
       en: He sat down next to her on the bench, and found two spoons. They ate for a while.
       es: Se sentó a su lado en el banco y sacó dos cucharas. Comieron un rato.
@@ -71,7 +71,7 @@ script:
   - say:
       en: You told us you had plenty, he said.
       es: Nos dijiste que te sobraba, dijo él.
-  - pause: 1
+  - pause: 2
   - say:
       en: I know, said Rosa. Everyone was so pleased. I thought that if I stopped, you might not be so glad to see me on the path.
       es: Ya lo sé, dijo Rosa. Todos se ponían tan contentos. Pensé que, si paraba, ya no se alegrarían tanto de verme por el sendero.
@@ -79,11 +79,11 @@ script:
   - say:
       en: Peter thought about this. In January, he said, it rains, and nobody needs the channel. Do we shut our doors on you in January?
       es: Pedro lo pensó. En enero llueve, dijo, y nadie necesita la acequia. ¿Acaso te cerramos la puerta en enero?
-  - pause: 2
+  - pause: 3
   - say:
       en: Rosa remembered January. It was mostly card games, and other people's kitchens. No, she said.
       es: Rosa se acordó de enero. Era, sobre todo, partidas de cartas y cocinas ajenas. No, dijo.
-  - pause: 1
+  - pause: 2
   - say:
       en: No, said Peter. Well, then.
       es: No, dijo Pedro. Pues eso.
@@ -91,7 +91,7 @@ script:
   - say:
       en: He pointed his spoon at the fig tree. Do you know why the old people gave the keeper a whole hour? It was not good manners.
       es: Señaló la higuera con la cuchara. ¿Sabes por qué los antiguos le dieron una hora entera a quien cuida el agua? No fue por cortesía.
-  - pause: 1
+  - pause: 2
   - say:
       en: The roots of that tree hold up this wall. This wall holds up the channel. It is one hill, Rosa. You are not outside it.
       es: Las raíces de ese árbol sujetan este muro. Este muro sujeta la acequia. Es una sola montaña, Rosa. Tú no estás fuera de ella.
@@ -103,7 +103,7 @@ script:
   - say:
       en: When her ankle was better, Rosa went down the path, and stopped at every door. She had practised on the cat.
       es: Cuando mejoró del tobillo, Rosa bajó por el sendero y paró en cada puerta. Había ensayado con el gato.
-  - pause: 1
+  - pause: 2
   - say:
       en: From tonight, she said, I will be taking my hour. Her voice wobbled, and she did not add anything.
       es: Desde esta noche, dijo, voy a usar mi hora. Le tembló la voz, y no añadió nada más.
@@ -111,15 +111,15 @@ script:
   - say:
       en: Most of them said, of course. The teacher said, I thought you always had.
       es: Casi todos dijeron, por supuesto. La maestra dijo, creía que siempre la usabas.
-  - pause: 1
+  - pause: 2
   - say:
       en: The miller frowned, and said that it was awkward, with the melons.
       es: El molinero frunció el ceño y dijo que era un problema, por los melones.
-  - pause: 2
+  - pause: 3
   - say:
       en: Rosa felt the old words rise up into her mouth. She held them there, like a plum stone. Yes, she said. I expect it is.
       es: Rosa sintió que las palabras de siempre le subían a la boca. Las guardó ahí, como un hueso de ciruela. Sí, dijo. Me imagino que sí.
-  - pause: 2
+  - pause: 3
   - say:
       en: He was short with her for nine days. On the tenth, he mended the leak in his own tank, and waved to her as usual.
       es: Él estuvo seco con ella nueve días. Al décimo, arregló la fuga de su propio depósito, y la saludó como siempre.
@@ -127,7 +127,7 @@ script:
   - say:
       en: But that was later. On the first evening, she climbed home, and shut the eleventh gate, and knelt beside the twelfth.
       es: Pero eso fue después. Aquella primera tarde subió a casa, cerró la penúltima compuerta y se arrodilló junto a la suya.
-  - pause: 1
+  - pause: 2
   - say:
       en: It was stiff. She rocked it gently, until it came all the way up.
       es: Estaba dura. La movió con suavidad, hasta que subió del todo.
@@ -135,7 +135,7 @@ script:
   - say:
       en: At first, the water only ran over the top of the ground. Very dry earth is like that. It has to be reminded how to take things in.
       es: Al principio, el agua solo resbalaba por encima. La tierra muy seca es así. Hay que recordarle cómo se recibe.
-  - pause: 2
+  - pause: 3
   - say:
       en: Three times, Rosa reached out to shut the gate. Three times, she put her hand back in her lap.
       es: Tres veces alargó Rosa la mano para cerrar la compuerta. Tres veces la devolvió al regazo.
@@ -147,7 +147,7 @@ script:
   - say:
       en: There would be new leaves in the spring, and figs the summer after, some to give away and some to eat warm from the branch.
       es: Habría hojas nuevas en primavera, e higos al otro verano, unos para regalar y otros para comer tibios junto a la rama.
-  - pause: 2
+  - pause: 3
   - say:
       en: For now, there was the smell of wet earth, rising in the dusk.
       es: Por ahora, había olor a tierra mojada, subiendo en el anochecer.
