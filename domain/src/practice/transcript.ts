@@ -1,4 +1,5 @@
 import type { BreathPhase, Timeline } from '../content';
+
 import { type BreathCue, findCurrentCue } from './cues';
 
 /** Cue times are rounded, so adjacent cues can be slightly apart. */
