@@ -1,4 +1,46 @@
-import type { ContentItem } from '@leeward/domain';
+import { useCallback, useEffect, useRef } from 'react';
+import { useDownloadStore } from '@/stores/downloadStore';
+import { useNetworkStore } from '@/stores/networkStore';
+import { usePlayRequestStore } from '@/stores/playback/playbackStore';
+import type { ContentItem, FirstAidNeed } from '@leeward/domain';
+import { useNavigation } from '@react-navigation/native';
 
-// PLACEHOLDER
-export const usePlayItem = () => (_item: ContentItem) => undefined;
+import { useIsPremium } from './useEntitlement';
+
+/** Offline, a download in another language or from an older recording is better than none. */
+const getPlayableVersion = (item: ContentItem): ContentItem => {
+  const download = useDownloadStore.getState().downloads[item.id];
+  const isSubstitute = download && download.localUri !== item.mediaKey && !useNetworkStore.getState().isOnline;
+  return isSubstitute ? download.item : item;
+};
+
+/** Returns a function that plays an item and opens the Player. A locked item opens the Paywall and plays after a purchase. */
+export const usePlayItem = () => {
+  const navigation = useNavigation();
+  const isPremium = useIsPremium();
+  const lockedItem = useRef<ContentItem | null>(null);
+
+  const openPlayer = useCallback(
+    (item: ContentItem, firstAidNeed: FirstAidNeed | null) => {
+      usePlayRequestStore.setState({ request: { item: getPlayableVersion(item), firstAidNeed } });
+      navigation.navigate('Player', { itemId: item.id });
+    },
+    [navigation]
+  );
+
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        const item = lockedItem.current;
+        lockedItem.current = null;
+        if (item && isPremium) openPlayer(item, null);
+      }),
+    [navigation, isPremium, openPlayer]
+  );
+
+  return (item: ContentItem, firstAidNeed: FirstAidNeed | null = null) => {
+    if (!item.isPremium || isPremium) return openPlayer(item, firstAidNeed);
+    lockedItem.current = item;
+    navigation.navigate('Paywall');
+  };
+};

@@ -1,23 +1,29 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AvailabilityMark } from '@/components/downloads/AvailabilityMark';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { usePlayItem } from '@/hooks/usePlayItem';
 import playIcon from '@iconify-icons/mdi/play-circle';
-import type { ContentItem } from '@leeward/domain';
+import type { ContentItem, FirstAidNeed } from '@leeward/domain';
 
 import { ContentCover } from './ContentCover';
 
-type Props = { item: ContentItem; /** Shown below the row, inside its card. */ children?: ReactNode };
+type Props = {
+  item: ContentItem;
+  firstAidNeed?: FirstAidNeed;
+  /** Shown below the row, inside its card. */
+  children?: ReactNode;
+};
 
-export const ContentRow = ({ item, children }: Props) => {
+export const ContentRow = ({ item, firstAidNeed, children }: Props) => {
   const { t } = useTranslation();
   const playItem = usePlayItem();
   return (
-    <Card onPress={() => playItem(item)} hasPadding={false}>
+    <Card onPress={() => playItem(item, firstAidNeed)} hasPadding={false}>
       <View className="flex-row items-center gap-3 p-2.5">
         <ContentCover coverUrl={item.coverUrl} />
         <View className="flex-1">
@@ -28,6 +34,7 @@ export const ContentRow = ({ item, children }: Props) => {
               {t('minutes', { count: Math.max(1, Math.round(item.durationSec / 60)) })}
             </Text>
             {item.isPremium && <Tag isCompact color="lamp" label={t('premium')} />}
+            <AvailabilityMark item={item} />
           </View>
         </View>
         <Icon icon={playIcon} color="sea" size={32} />

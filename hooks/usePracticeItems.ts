@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { Asset } from 'expo-asset';
+import { BUNDLED_ITEMS } from '@/constants/bundledItems';
+import { useDownloadStore } from '@/stores/downloadStore';
+import type { ContentItem, Locale } from '@leeward/domain';
+
+import { useContentItems } from './useContent';
+import { useLocale } from './useLocale';
+
+const createBundledItems = (locale: Locale): ContentItem[] =>
+  BUNDLED_ITEMS.map(({ rendered: { translations, coverKey, isLessonVideo, ...sharedFields }, cover }) => {
+    const { timeline, ...translatedFields } = translations[locale];
+    return {
+      ...sharedFields,
+      ...translatedFields,
+      locale,
+      coverUrl: Asset.fromModule(cover).uri,
+      publishedAt: new Date(0).toISOString()
+    };
+  });
+
+/** The catalogue. Until it has loaded once, the items that are on the device: bundled and downloaded ones. */
+export const usePracticeItems = () => {
+  const locale = useLocale();
+  const query = useContentItems();
+  const downloads = useDownloadStore((state) => state.downloads);
+
+  const itemsById = useMemo(() => {
+    const bundledItems = new Map(createBundledItems(locale).map((item) => [item.id, item]));
+    const items = query.data ?? [...Object.values(downloads).map(({ item }) => item), ...bundledItems.values()];
+    return new Map(
+      items.map((item) => [item.id, { ...item, coverUrl: bundledItems.get(item.id)?.coverUrl ?? item.coverUrl }])
+    );
+  }, [locale, query.data, downloads]);
+  const items = useMemo(() => [...itemsById.values()], [itemsById]);
+
+  return { items, itemsById, query };
+};
