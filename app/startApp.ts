@@ -4,6 +4,7 @@ import { configureApiClient } from '@/api/client';
 import { FONTS } from '@/constants/tokens';
 import { registerServices } from '@/services/registry';
 import type { Services } from '@/services/types';
+import { startDownloadTracking } from '@/stores/downloadStore';
 import { startNetworkMonitoring, useNetworkStore } from '@/stores/networkStore';
 import { restorePreferences } from '@/stores/preferencesStore';
 import { clearQueryCache } from '@/stores/queryCache';
@@ -32,6 +33,7 @@ export const startApp = async (services: Services): Promise<void> => {
   });
   onSessionEnd(({ userId }) => clearQueryCache(userId));
   onSessionEnd(services.fileSharing.deleteSharedFiles);
+  startDownloadTracking();
   useNetworkStore.subscribe(({ isOnline }) => onlineManager.setOnline(isOnline));
   AppState.addEventListener('change', (appState) => focusManager.setFocused(appState === 'active'));
 

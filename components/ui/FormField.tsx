@@ -1,16 +1,23 @@
-import { useField } from 'formik';
+import { useField, useFormikContext } from 'formik';
 import { translateErrorCode } from '@/utils/errorMessages';
 
 import { TextField, type TextFieldProps } from './TextField';
 
 export type FormFieldProps = Omit<TextFieldProps, 'value' | 'onChangeText' | 'errorMessage'> & { name: string };
 
-/** A `TextField` bound to the enclosing Formik form, whose validation messages are error codes. */
+/** A `TextField` bound to the enclosing Formik form, whose validation messages are error codes. The "go" key submits. */
 export const FormField = ({ name, ...props }: FormFieldProps) => {
   const [{ value }, { error, touched }, { setValue }] = useField<string>(name);
+  const { submitForm } = useFormikContext();
   // Only a submit marks fields as touched: an error that appears on blur moves the button under the user's thumb.
   const errorMessage = touched && error ? translateErrorCode(error) : undefined;
   return (
-    <TextField value={value} onChangeText={(text) => void setValue(text)} errorMessage={errorMessage} {...props} />
+    <TextField
+      value={value}
+      onChangeText={(text) => void setValue(text)}
+      errorMessage={errorMessage}
+      onSubmitEditing={props.enterKeyHint === 'go' ? submitForm : undefined}
+      {...props}
+    />
   );
 };

@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Button } from './Button';
 import { Text } from './Text';
 
-type Props = { title: string; children: ReactNode };
+type Props = { title: string; action?: { label: string; onPress: () => void }; children: ReactNode };
 
-export const Section = ({ title, children }: Props) => (
+export const Section = ({ title, action, children }: Props) => (
   <View className="mt-1 gap-2.5">
-    <Text role="heading" aria-level={2} variant="overline" color="mist">
-      {title}
-    </Text>
+    <View className="flex-row items-center justify-between">
+      <Text role="heading" aria-level={2} variant="overline" color="mist" className="shrink">
+        {title}
+      </Text>
+      {action && <Button {...action} variant="text" isCompact className="-my-2.5 -mr-4 shrink" />}
+    </View>
     {children}
   </View>
 );

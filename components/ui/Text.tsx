@@ -12,7 +12,8 @@ const VARIANT_CLASSES = {
   smallStrong: 'font-bold text-[0.875rem] leading-[1.25rem]',
   caption: 'font-regular text-[0.75rem] leading-[1.125rem]',
   overline: 'font-bold text-[0.75rem] uppercase leading-[1rem] tracking-[1px]',
-  quote: 'font-quote text-[1.25rem] leading-[1.75rem]'
+  quote: 'font-quote text-[1.25rem] leading-[1.75rem]',
+  quoteLarge: 'font-quote text-[1.5rem] leading-[2.125rem]'
 };
 
 // Text that is already large scales less, as in the system's own styles, so that a word still fits on a line.

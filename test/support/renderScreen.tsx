@@ -38,6 +38,8 @@ const RouteName = ({ route }) => <Text>{`Route: ${route.name}`}</Text>;
 
 /** Renders a screen as on a phone. Each of `otherRoutes` renders the text "Route: <name>". Pass `user: null` for a guest. */
 export const renderScreen = async (component, { params, otherRoutes = [], user = TEST_USER, api, services } = {}) => {
+  // Signing out discards the previous test's sync engine.
+  useSessionStore.setState({ token: null, user: null });
   const registeredServices = registerTestServices(services);
   mockApi(api);
   queryClient.clear();

@@ -7,3 +7,4 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID
 }));
+jest.mock('expo-video', () => require('./fakeVideo'));

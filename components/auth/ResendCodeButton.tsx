@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { showToast } from '@/stores/toastStore';
+import type { UseMutationResult } from '@tanstack/react-query';
+
+type Props<Input> = { codeRequest: UseMutationResult<string, Error, Input>; input: Input };
+
+export const ResendCodeButton = <Input,>({ codeRequest, input }: Props<Input>) => {
+  const { t } = useTranslation('auth');
+  const resendCode = () => codeRequest.mutate(input, { onSuccess: () => showToast({ message: t('verify.resent') }) });
+  return (
+    <>
+      <ErrorNotice error={codeRequest.error} />
+      <Button
+        variant="text"
+        isCompact
+        label={t('verify.resend')}
+        isLoading={codeRequest.isPending}
+        onPress={resendCode}
+      />
+    </>
+  );
+};

@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { selectionAsync } from 'expo-haptics';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { RadioOption } from '@/components/ui/RadioOption';
+import { Text } from '@/components/ui/Text';
+
+import { ANSWER_VALUES, getAnswerLabel } from './answerLabels';
+
+type Props = { text: string; answer: number | undefined; onAnswer: (answer: number) => void };
+
+export const Statement = ({ text, answer, onAnswer }: Props) => {
+  // Screen reader focus stays on the answers when the statement changes.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+
+  const selectAnswer = (value: number) => {
+    void selectionAsync();
+    onAnswer(value);
+  };
+
+  return (
+    <>
+      <View className="grow justify-center py-2">
+        <FadeIn key={text}>
+          <Text role="heading" aria-level={2} variant="quoteLarge" className="text-center">
+            {text}
+          </Text>
+        </FadeIn>
+      </View>
+      <View role="radiogroup" aria-label={text} className="gap-2">
+        {ANSWER_VALUES.map((value) => (
+          <RadioOption
+            key={value}
+            label={getAnswerLabel(value)}
+            isSelected={answer === value}
+            onPress={() => selectAnswer(value)}
+          />
+        ))}
+      </View>
+    </>
+  );
+};
