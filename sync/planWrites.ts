@@ -2,14 +2,13 @@ import {
   applyGenogramWrite,
   copyParts,
   createGenogramGraph,
-  findGenogramViolation,
+  assertGenogramWrite,
   getRecordKey,
   isTextPart,
   listDifferingParts,
   normalizeRecordData,
   parseRecordData,
   type RecordData,
-  RecordError,
   type RecordKind,
   type RecordReference,
   type RecordWrite,
@@ -83,8 +82,7 @@ export const planWrites = (
     const current = getCurrentData(record);
     const editedParts = listDifferingParts(write.kind, current, write.data);
     if (editedParts.length === 0) continue;
-    const violation = findGenogramViolation(graph, write as RecordWrite);
-    if (violation) throw new RecordError(violation);
+    assertGenogramWrite(graph, write as RecordWrite);
 
     const addedVersions =
       write.isConflict && current ? [{ id: createId(), updatedAt: getCurrentStamp(record), data: current }] : [];

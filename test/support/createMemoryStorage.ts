@@ -5,5 +5,6 @@ export const createMemoryStorage = (values = new Map<string, string>()) => ({
   setItem: async (key, value) => void values.set(key, value),
   setItems: async (entries) => entries.forEach(([key, value]) => values.set(key, value)),
   removeItems: async (keys) => keys.forEach((key) => values.delete(key)),
-  listKeys: async (prefix) => [...values.keys()].filter((key) => key.startsWith(prefix))
+  listKeys: async (prefix) => [...values.keys()].filter((key) => key.startsWith(prefix)),
+  listEntries: async (prefix) => [...values].filter(([key]) => key.startsWith(prefix))
 });

@@ -1,4 +1,7 @@
-import { applyGenogramWrite, createGenogramGraph, findGenogramViolation, sortWrites } from './genogramIntegrity';
+import { applyGenogramWrite, assertGenogramWrite, createGenogramGraph, sortWrites } from './genogramIntegrity';
+import { isEqualJson } from './json';
+import { parseRecordData } from './parseRecordData';
+import { RecordError, type RefusalCode } from './recordError';
 import { getLastEditStamp, mergeChange, overwriteRecord, type ServerRecord } from './mergeChange';
 import type { RecordChange, SyncRefusal } from './protocol';
 import { getRecordKey, type RecordData, type RecordReference, type RecordWrite } from './recordKinds';
@@ -9,6 +12,12 @@ export type ChangeOutcome = {
   /** The resulting record of each accepted change, whether it was written or not. */
   acceptedRecords: ServerRecord[];
   refused: SyncRefusal[];
+};
+
+/** Rethrows anything but a RecordError. */
+export const toRefusal = ({ kind, id }: Omit<SyncRefusal, 'code'>, error: unknown): SyncRefusal => {
+  if (!(error instanceof RecordError)) throw error;
+  return { kind, id, code: error.code as RefusalCode };
 };
 
 /** Returns the two people of a relation, and nothing for other data. */
@@ -50,9 +59,12 @@ export const applyChanges = (
     const key = getRecordKey(change);
     const stored = records.get(key);
     const merged = deleteIfOrphaned(mergeChange(stored, change, createId));
-    const violation = findGenogramViolation(graph, merged as RecordWrite);
-    if (violation) {
-      refused.push({ kind: change.kind, id: change.id, code: violation });
+    try {
+      // Two valid versions can merge into one that has too many answers.
+      if (merged.data && !isEqualJson(merged.data, change.data)) parseRecordData(merged.kind, merged.data);
+      assertGenogramWrite(graph, merged as RecordWrite);
+    } catch (error) {
+      refused.push(toRefusal(change, error));
       continue;
     }
     acceptedKeys.add(key);

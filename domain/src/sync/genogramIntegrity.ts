@@ -1,5 +1,5 @@
 import type { GenogramRelationData } from './kinds/genogramRelation';
-import type { GenogramViolationCode } from './recordError';
+import { type GenogramViolationCode, RecordError } from './recordError';
 import type { RecordKind, RecordWrite } from './recordKinds';
 
 export const MAX_PERSON_COUNT = 200;
@@ -44,12 +44,13 @@ export const findRelationViolation = (
   return null;
 };
 
-/** Returns the rule that `write` would break, or null. Deletions and other kinds break none. */
-export const findGenogramViolation = (graph: GenogramGraph, write: RecordWrite): GenogramViolationCode | null => {
-  if (!write.data) return null;
-  if (write.kind === 'genogramRelation') return findRelationViolation(graph, write.id, write.data);
+/** Throws a RecordError if `write` would break a rule. Deletions and other kinds break none. */
+export const assertGenogramWrite = (graph: GenogramGraph, write: RecordWrite): void => {
+  if (!write.data) return;
+  const violation = write.kind === 'genogramRelation' && findRelationViolation(graph, write.id, write.data);
+  if (violation) throw new RecordError(violation);
   const isNewPerson = write.kind === 'genogramPerson' && !graph.personIds.has(write.id);
-  return isNewPerson && graph.personIds.size >= MAX_PERSON_COUNT ? 'person_limit' : null;
+  if (isNewPerson && graph.personIds.size >= MAX_PERSON_COUNT) throw new RecordError('person_limit');
 };
 
 /** Mutates `graph`. Returns the ids of the relations that the deletion of a person cascades to. */

@@ -7,8 +7,11 @@ export const isEqualJson = (left: unknown, right: unknown): boolean => {
   return keys.length === Object.keys(right).length && keys.every((key) => isEqualJson(left[key], right[key]));
 };
 
+export const exceedsDepth = (value: unknown, maxDepth: number): boolean =>
+  isObject(value) && (maxDepth === 0 || Object.values(value).some((child) => exceedsDepth(child, maxDepth - 1)));
+
 /** Returns the size of `value` as UTF-8 JSON. */
-export const countJsonBytes = (value: unknown): number => new TextEncoder().encode(JSON.stringify(value)).length;
+const countJsonBytes = (value: unknown): number => new TextEncoder().encode(JSON.stringify(value)).length;
 
 /** Returns the longest prefix of `items` whose JSON fits in `maxBytes`, and at least one item. */
 export const takeWithinBytes = <Item>(items: Item[], maxBytes: number): Item[] => {

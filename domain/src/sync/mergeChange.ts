@@ -128,11 +128,16 @@ export const mergeChange = (
 };
 
 /** Returns `record` after the server itself has set its data, or deleted it, at `stamp`. */
-export const overwriteRecord = (record: ServerRecord, data: RecordData | null, stamp: string): ServerRecord => ({
+export const overwriteRecord = (
+  record: RecordReference & Partial<ServerRecord>,
+  data: RecordData | null,
+  stamp: string
+): ServerRecord => ({
+  appliedSeries: [],
   ...record,
   updatedAt: advanceStamp(stamp, record.updatedAt),
   data,
-  partStamps: stampAllParts(record.kind, data, getLatestStamp([stamp, record.partStamps[CONTENT_PART]])),
+  partStamps: stampAllParts(record.kind, data, getLatestStamp([stamp, record.partStamps?.[CONTENT_PART]])),
   earlierVersions: [],
   authorSeriesId: null
 });

@@ -1,8 +1,12 @@
 import { type AnyObjectSchema, type Schema, ValidationError } from 'yup';
 
 import { isPlainObject } from './fieldSchemas';
+import { exceedsDepth } from './json';
 import { RecordError, toValidationCode } from './recordError';
 import { RECORD_SCHEMAS, type RecordData, type RecordKind } from './recordKinds';
+
+// yup serializes a value of the wrong type, which overflows the stack if the value is deeply nested.
+const MAX_DEPTH = 10;
 
 /** Fills in defaults and drops unknown fields, without validation. */
 export const normalizeRecordData = <Kind extends RecordKind>(kind: Kind, input: Record<string, unknown>) => {
@@ -14,7 +18,7 @@ export const normalizeRecordData = <Kind extends RecordKind>(kind: Kind, input: 
 
 /** Normalizes `input` and validates it without coercion. Throws a RecordError. */
 export const parseRecordData = <Kind extends RecordKind>(kind: Kind, input: unknown): RecordData<Kind> => {
-  if (!isPlainObject(input)) throw new RecordError('invalid_value');
+  if (!isPlainObject(input) || exceedsDepth(input, MAX_DEPTH)) throw new RecordError('invalid_value');
   const schema: AnyObjectSchema = RECORD_SCHEMAS[kind];
   try {
     return schema.validateSync(normalizeRecordData(kind, input), { strict: true, disableStackTrace: true });

@@ -3,7 +3,7 @@ import { type InferType, object } from 'yup';
 import { createTextSchema } from '../../text';
 import { createDictionarySchema, idSchema, timestampSchema } from '../fieldSchemas';
 
-const MAX_ANSWER_COUNT = 12;
+export const MAX_ANSWER_COUNT = 12;
 
 /** The record id is `lessonId`. */
 export const lessonProgressSchema = object({

@@ -1,0 +1,99 @@
+import { type ServerRecord, toSyncedRecord } from '@leeward/domain';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+
+import { type Database, runTransaction, type Transaction } from '../database/connection';
+import type { SqlContext } from '../database/sqlContext';
+import { counterColumns, prepareSyncQueries, recordUpsert } from './preparedQueries';
+import { records, syncCounters } from './schema';
+import type { RecordSelection, SyncCounter, SyncStore } from './store';
+
+/** Creates or locks the user's counter and adds `increment` to it. */
+const raiseCounter = async (executor: Database | Transaction, userId: string, increment: number) => {
+  const [counter] = await executor
+    .insert(syncCounters)
+    .values({ userId, sequence: increment })
+    .onConflictDoUpdate({
+      target: syncCounters.userId,
+      set: { sequence: sql`${syncCounters.sequence} + ${increment}` }
+    })
+    .returning(counterColumns);
+  return counter as SyncCounter;
+};
+
+const selectSealedRecords = (transaction: Transaction, userId: string, { references, kinds }: RecordSelection) => {
+  const selectRecords = () => transaction.select({ sealedRecord: records.sealedRecord }).from(records);
+  const isReferenced = sql`(${records.kind}, ${records.id}) in (select * from unnest(
+    ${sql.param(references.map(({ kind }) => kind))}::text[], ${sql.param(references.map(({ id }) => id))}::text[]))`;
+  const isOwned = eq(records.userId, userId);
+  // A union, because with OR PostgreSQL would scan all of the user's records.
+  return selectRecords()
+    .where(and(isOwned, isReferenced))
+    .unionAll(selectRecords().where(and(isOwned, inArray(records.kind, kinds), eq(records.isDeleted, false))));
+};
+
+export const createSqlSyncStore = ({ database, sealer }: SqlContext): SyncStore => {
+  const queries = prepareSyncQueries(database);
+
+  const toRow = (userId: string, record: ServerRecord) => ({
+    userId,
+    kind: record.kind,
+    id: record.id,
+    isDeleted: record.data === null,
+    sealedRecord: sealer.seal(record, userId)
+  });
+
+  const unsealRows = (userId: string, rows: { sealedRecord: Buffer | null }[]) =>
+    rows.flatMap(({ sealedRecord }) => (sealedRecord ? sealer.unseal<ServerRecord>(sealedRecord, userId) : []));
+
+  return {
+    getCounter: async (userId) => {
+      const [counter] = await queries.findCounter.execute({ userId });
+      return counter ?? raiseCounter(database, userId, 0);
+    },
+
+    findRecord: async (userId, { kind, id }) => {
+      const [row] = await queries.findRecord.execute({ userId, kind, id });
+      return row && { sequence: row.sequence, record: sealer.unseal<ServerRecord>(row.sealedRecord, userId) };
+    },
+
+    replaceRecord: async (userId, record, expectedSequence) => {
+      const [counter] = await queries.replaceRecord.execute({ ...toRow(userId, record), expectedSequence });
+      return counter;
+    },
+
+    updateRecords: (userId, selection, computeOutcome) =>
+      runTransaction(database, async (transaction) => {
+        const counter = await raiseCounter(transaction, userId, 0);
+        const outcome = computeOutcome(unsealRows(userId, await selectSealedRecords(transaction, userId, selection)));
+        const rows = outcome.writtenRecords.map((record, index) => ({
+          ...toRow(userId, record),
+          sequence: counter.sequence + index + 1
+        }));
+        if (rows.length === 0) return { ...outcome, counter };
+        await transaction.insert(records).values(rows).onConflictDoUpdate(recordUpsert);
+        return { ...outcome, counter: await raiseCounter(transaction, userId, rows.length) };
+      }),
+
+    listRecords: async (userId, range) => {
+      const rows = await queries.listRecords.execute({ userId, ...range });
+      const firstOmittedRow = rows.find(({ sealedRecord }) => sealedRecord === null);
+      return { records: unsealRows(userId, rows), nextUpTo: firstOmittedRow?.sequence ?? null };
+    },
+
+    exportUserData: async (userId) => {
+      const rows = await database
+        .select({ sealedRecord: records.sealedRecord })
+        .from(records)
+        .where(and(eq(records.userId, userId), eq(records.isDeleted, false)))
+        .orderBy(records.sequence);
+      return { records: unsealRows(userId, rows).map(toSyncedRecord) };
+    },
+
+    startNewEpoch: async (userId) => {
+      await database
+        .update(syncCounters)
+        .set({ epoch: sql`gen_random_uuid()` })
+        .where(userId ? eq(syncCounters.userId, userId) : undefined);
+    }
+  };
+};
