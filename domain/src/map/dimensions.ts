@@ -25,3 +25,9 @@ export const STRENGTHS = [
 export type Strength = (typeof STRENGTHS)[number];
 
 export type Dimension = Pattern | `trigger_${Trigger}` | `strength_${Strength}`;
+
+export const DIMENSIONS: readonly Dimension[] = [
+  ...PATTERNS,
+  ...TRIGGERS.map((trigger) => `trigger_${trigger}` as const),
+  ...STRENGTHS.map((strength) => `strength_${strength}` as const)
+];

@@ -1,2 +1,6 @@
 export * from './dimensions';
+export * from './profileShape';
+export * from './retake';
+export * from './scoring';
+export * from './techniques';
 export * from './types';

@@ -1,0 +1,3 @@
+import type { UserDataSource } from '../users/store';
+
+export type CompassStore = UserDataSource;

@@ -1,0 +1,16 @@
+import { StartupError } from '../StartupError';
+import type { App } from './app';
+
+export const startListening = async (app: App, host: string, port: number): Promise<void> => {
+  await app.ready();
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(`Cannot listen on ${host}:${port} (${error.code}): free that port or set PORT.`);
+  });
+};
+
+/** Lets requests in progress finish for up to `timeoutMs`. A paused media stream would otherwise block forever. */
+export const stopListening = async (app: App, timeoutMs: number): Promise<void> => {
+  const timer = setTimeout(() => app.server.closeAllConnections(), timeoutMs);
+  await app.close();
+  clearTimeout(timer);
+};
