@@ -1,1 +1,9 @@
-export {};
+export * from './emotions';
+export * from './entry';
+export * from './entryCounts';
+export * from './entryFilter';
+export * from './entrySearch';
+export * from './entryTime';
+export * from './exportText';
+export * from './period';
+export * from './worksheet';
