@@ -1,1 +1,2 @@
-export {};
+export * from './courseProgress';
+export * from './types';

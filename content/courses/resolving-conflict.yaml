@@ -1,3 +1,4 @@
+id: resolving-conflict
 order: 1
 title: { en: Arguing without wounding, es: Discutir sin herir }
 description:

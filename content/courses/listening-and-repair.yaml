@@ -1,3 +1,4 @@
+id: listening-and-repair
 order: 2
 title: { en: Listening and repair, es: Escuchar y reparar }
 description:

@@ -1,3 +1,4 @@
+id: loving-boundaries
 order: 3
 title: { en: Boundaries with people you love, es: Límites con quienes quieres }
 description:
