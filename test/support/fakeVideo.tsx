@@ -61,19 +61,16 @@ class FakeVideoPlayer extends EventEmitter {
   }
 }
 
-let clockOffsetMs = 0;
-
 export const fakeVideo = {
   players: [] as FakeVideoPlayer[],
   unplayableUris: new Set<string>(),
 
   getPlayingPlayers: () => fakeVideo.players.filter((player) => player.playing),
 
-  /** Advances the media and `Date.now()` without running any JavaScript timer, as on a locked Android phone. */
+  /** Advances the media and the clock but runs no JavaScript timer, like a locked Android phone. Needs fake timers. */
   advancePlayback: async (seconds: number) => {
-    jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + clockOffsetMs);
     for (let step = 1; step <= Math.round(seconds / STEP_SEC); step++) {
-      clockOffsetMs += STEP_SEC * 1000;
+      jest.setSystemTime(Date.now() + STEP_SEC * 1000);
       fakeVideo.getPlayingPlayers().forEach((player) => player.advanceOneStep());
       await Promise.resolve();
     }

@@ -31,3 +31,5 @@ export const MP4_BYTES = Buffer.concat([
   createMp4Box('moov', 180),
   createMp4Box('mdat', 800)
 ]);
+
+export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
