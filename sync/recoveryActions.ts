@@ -8,6 +8,7 @@ import {
   stampParts
 } from '@leeward/domain';
 
+import { createEmptyRecord } from './deviceFormat';
 import { getCurrentData, getCurrentStamp, getEarlierVersions, queueEdit } from './deviceRecord';
 import type { RecordStorage } from './recordStorage';
 import type { RecordWriter } from './recordWriter';
@@ -43,13 +44,14 @@ export const createRecoveryActions = (writer: RecordWriter, createId: () => stri
       return [record, ...dependents].map((discarded) => ({ ...discarded, unsent: null }));
     });
 
-  /** Swaps the version's text with the current text, which becomes an earlier version. */
+  /** Swaps the version's text with the current text. Resolves with the new data, or null if the version is gone. */
   const restoreVersion = (reference: RecordReference, versionId: string) =>
-    editRecord(reference, async (record, storage) => {
-      const { kind } = record;
+    writer.runEdit(async (storage) => {
+      const { kind } = reference;
+      const [record = createEmptyRecord(reference)] = await storage.readRecords([reference]);
       const current = getCurrentData(record);
       const version = getEarlierVersions(record).find(({ id }) => id === versionId);
-      if (!current || !version) return [];
+      if (!current || !version) return null;
       const textParts = listDifferingParts(kind, current, version.data).filter((name) => isTextPart(kind, name));
       const stamp = await writer.createStamp(storage, [record]);
       const edit = {
@@ -59,7 +61,8 @@ export const createRecoveryActions = (writer: RecordWriter, createId: () => stri
         addedVersions: [{ id: createId(), updatedAt: getCurrentStamp(record), data: current }],
         removedVersionIds: [versionId]
       };
-      return [queueEdit(record, edit, createId())];
+      await storage.writeRecords([queueEdit(record, edit, createId())]);
+      return edit.data;
     });
 
   const discardVersion = (reference: RecordReference, versionId: string) =>
