@@ -1,20 +1,18 @@
 import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 
 import { addAlpha } from './colors';
+import { convertToRadians, FULL_TURN, type Point } from './geometry';
 
 export type Context = SKRSContext2D;
-export type Point = readonly [x: number, y: number];
 type Paint = Context['fillStyle'];
 type Transform = { origin?: Point; rotation?: number; scale?: number; isMirrored?: boolean };
 
-export const FULL_TURN = 2 * Math.PI;
-
-/** Runs `draw` in a local coordinate system. `rotation` is in radians. */
+/** Runs `draw` in a local coordinate system. `rotation` is in degrees, clockwise. */
 export const drawTransformed = (context: Context, transform: Transform, draw: () => void) => {
   const { origin = [0, 0], rotation = 0, scale = 1, isMirrored = false } = transform;
   context.save();
   context.translate(...origin);
-  context.rotate(rotation);
+  context.rotate(convertToRadians(rotation));
   context.scale(isMirrored ? -scale : scale, scale);
   draw();
   context.restore();
@@ -40,12 +38,6 @@ export const strokePath = (context: Context, path: string, paint: Paint, width: 
   context.lineJoin = 'round';
   context.stroke(new Path2D(path));
 };
-
-export const formatPolyline = (points: readonly Point[]) => `M${points.join('L')}`;
-
-/** Evaluates `getPoint` at `segmentCount + 1` evenly spaced values from 0 to 1. */
-export const sampleCurve = (segmentCount: number, getPoint: (progress: number) => Point) =>
-  Array.from({ length: segmentCount + 1 }, (_, index) => getPoint(index / segmentCount));
 
 export const fillEllipse = (context: Context, center: Point, radiusX: number, radiusY: number, paint: Paint) => {
   context.fillStyle = paint;

@@ -1,6 +1,5 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { createCanvas } from '@napi-rs/canvas';
 
 import { COLORS } from '../drawing/colors';

@@ -1,4 +1,5 @@
 import type { Random } from '../random';
+
 import { synthesizeNoiseLoop } from './sources';
 
 /** Above its centre frequency a band-pass filter is an integrator: the spectrum falls by 6 dB an octave. */

@@ -1,4 +1,5 @@
 import type { Random } from '../random';
+
 import { createBandFilters, filterLoop } from './filter';
 import { addEvent, addReflections, createLoop, mixLayers } from './loop';
 import { createDrift, samplePoissonTimes } from './modulation';

@@ -1,4 +1,5 @@
 import { createRandom, type Random } from '../random';
+
 import { synthesizeBrownNoise } from './brownNoise';
 import { synthesizeFire } from './fire';
 import { convertDbToGain, type Loop, measureLevels, SAMPLE_RATE } from './loop';

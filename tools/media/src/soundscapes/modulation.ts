@@ -1,4 +1,5 @@
 import type { Random } from '../random';
+
 import { type Envelope, LOOP_DURATION_SEC } from './loop';
 
 /** Smooth value noise from `minimum` to `maximum` with a knot about every `intervalSec`. Periodic in the loop. */

@@ -1,4 +1,5 @@
 import type { Random } from '../random';
+
 import { createBandFilters } from './filter';
 import { addEvent, addReflections, createLoop, mixLayers, SAMPLE_RATE } from './loop';
 import { createDrift, sampleJitteredTimes } from './modulation';

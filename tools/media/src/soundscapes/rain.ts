@@ -1,4 +1,5 @@
 import type { Random } from '../random';
+
 import { createBandFilters, filterLoop } from './filter';
 import { addEvent, addReflections, createLoop, type Envelope, mixLayers } from './loop';
 import { createDrift, samplePoissonTimes } from './modulation';

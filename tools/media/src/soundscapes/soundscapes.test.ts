@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createRandom } from '../random';
+
 import { filterSamples } from './filter';
 import { synthesizeSoundscape } from './index';
 import { addEvent, createLoop, LOOP_DURATION_SEC, LOOP_LENGTH, SAMPLE_RATE } from './loop';

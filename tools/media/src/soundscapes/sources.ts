@@ -1,4 +1,5 @@
 import type { Random } from '../random';
+
 import { applyEnvelope, type Filter, filterLoop, filterSamples } from './filter';
 import { type Envelope, LOOP_LENGTH, SAMPLE_RATE } from './loop';
 

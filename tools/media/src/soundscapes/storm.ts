@@ -1,4 +1,5 @@
 import type { Random } from '../random';
+
 import { createBandFilters, filterLoop } from './filter';
 import { addEvent, addReflections, createLoop, type Loop, mixLayers } from './loop';
 import { createAttackDecay, createDrift, sampleJitteredTimes } from './modulation';

@@ -1,4 +1,5 @@
 import type { Random } from '../random';
+
 import { createBandFilters, type Filter } from './filter';
 import { type Envelope, mixLayers } from './loop';
 import { createDrift } from './modulation';

@@ -1,0 +1,35 @@
+import type { BreathPhase, Timeline } from '../../../../domain/src/content/types';
+
+import { easeBetween, type Keyframe } from './motion';
+
+export type BreathCue = Timeline['breathCues'][number];
+
+const IDLE_CYCLE_SEC = 9;
+const IDLE_INHALE_FRACTION = 0.42;
+const LEVEL_BEFORE_TOP_UP = 0.75;
+const END_LEVELS: Record<BreathPhase, number> = { in: 1, top_up: 1, hold: 1, out: 0, rest: 0 };
+
+/** A whole number of cycles, so that the next cue starts from empty lungs. */
+const createIdleKeyframes = (startSec: number, endSec: number) => {
+  const cycleCount = Math.round((endSec - startSec) / IDLE_CYCLE_SEC);
+  const cycleSec = (endSec - startSec) / cycleCount;
+  return Array.from({ length: cycleCount }).flatMap((_, index): Keyframe<number>[] => [
+    [startSec + (index + IDLE_INHALE_FRACTION) * cycleSec, 1],
+    [startSec + (index + 1) * cycleSec, 0]
+  ]);
+};
+
+/** Lung volume (0 to 1) over the whole video: it follows `cues`, with idle breathing between them. */
+export const createBreathKeyframes = (cues: BreathCue[], durationSec: number) => {
+  const keyframes: Keyframe<number>[] = [[0, 0]];
+  cues.forEach((cue, index) => {
+    keyframes.push(...createIdleKeyframes(keyframes.at(-1)![0], cue.startSec));
+    const endLevel = cues[index + 1]?.phase === 'top_up' ? LEVEL_BEFORE_TOP_UP : END_LEVELS[cue.phase];
+    keyframes.push([cue.startSec, keyframes.at(-1)![1]], [cue.endSec, endLevel]);
+  });
+  return [...keyframes, ...createIdleKeyframes(keyframes.at(-1)![0], durationSec)];
+};
+
+/** Number of completed cues, plus the eased fraction of the current one. */
+export const getCueProgress = (cues: BreathCue[], timeSec: number) =>
+  cues.reduce((sum, cue) => sum + easeBetween(timeSec, cue.startSec, cue.endSec), 0);
