@@ -7,7 +7,7 @@ export * from './editing/operations';
 export * from './editing/personForm';
 export * from './editing/relations';
 export * from './genogram';
-export { type Point, type Rectangle, type Size, snapToGrid } from './geometry';
+export { type Point, type Rectangle, type Size, snapPosition } from './geometry';
 export * from './highlight';
 export * from './kinship';
 export * from './layout/computeLayout';

@@ -4,7 +4,12 @@ import type { Point } from '../geometry';
 import { computeLayout } from '../layout/computeLayout';
 
 /** Only the fields that change, so that neither an edit nor its undo reverts what another device changed meanwhile. */
-export type PersonPatch = { id: string; fields: Partial<GenogramPersonData> };
+export type PersonPatch = {
+  id: string;
+  fields: Partial<GenogramPersonData>;
+  /** The data that a form was filled with. The record store uses it to detect a conflicting edit. */
+  baseData?: GenogramPersonData;
+};
 
 /** One undoable step. A person id is in `writes` (created or deleted) or in `patches`, never in both. */
 export type GenogramEdit = { writes: RecordWrite[]; patches: PersonPatch[] };
@@ -67,16 +72,17 @@ export const createTidyEdit = (genogram: Genogram): GenogramEdit => ({
 /** Extends `edit` so that a tidy genogram stays tidy. A genogram that the user has arranged is left as it is. */
 export const preserveTidyLayout = (genogram: Genogram, edit: GenogramEdit): GenogramEdit => {
   if (!isEmptyEdit(createTidyEdit(genogram))) return edit;
-  const fieldsById = new Map(edit.patches.map(({ id, fields }) => [id, fields]));
+  const patchById = new Map(edit.patches.map((patch) => [patch.id, patch]));
   for (const { id, fields } of createTidyEdit(previewEdit(genogram, edit)).patches) {
-    fieldsById.set(id, { ...fieldsById.get(id), ...fields });
+    const patch = patchById.get(id);
+    patchById.set(id, { ...patch, id, fields: { ...patch?.fields, ...fields } });
   }
   return {
     writes: edit.writes.map((write) =>
       write.kind === 'genogramPerson' && write.data
-        ? { ...write, data: { ...write.data, ...fieldsById.get(write.id) } }
+        ? { ...write, data: { ...write.data, ...patchById.get(write.id)?.fields } }
         : write
     ),
-    patches: [...fieldsById].filter(([id]) => genogram.personById.has(id)).map(([id, fields]) => ({ id, fields }))
+    patches: [...patchById.values()].filter(({ id }) => !edit.writes.some((write) => write.id === id))
   };
 };

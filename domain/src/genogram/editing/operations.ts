@@ -9,7 +9,7 @@ import { createRelationData, type RelationChoice } from './relations';
 /** `choice.role` is what the new person is to `anchor`. In `links`, it is what `person` is to the new person. */
 export type NewRelative = {
   anchor: GenogramPerson;
-  choice: RelationChoice & { role: RelativeRole };
+  choice: RelationChoice<RelativeRole>;
   links: { person: GenogramPerson; choice: RelationChoice }[];
 };
 
@@ -55,7 +55,7 @@ export const createUpdatePersonEdit = (
   return preserveTidyLayout(genogram, {
     writes: [],
     patches: [
-      { id: original.id, fields: Object.fromEntries(changedEntries) },
+      { id: original.id, fields: Object.fromEntries(changedEntries), baseData: original },
       ...(details.isSelf ? clearOtherSelves(genogram, original.id) : [])
     ]
   });

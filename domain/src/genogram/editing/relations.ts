@@ -3,12 +3,23 @@ import type { GenogramPerson } from '../genogram';
 import type { Connection, ConnectionRole, Kinship, RelativeRole } from '../kinship';
 
 /** What a user chooses about a relation. Each qualifier is ignored for the roles that it does not apply to. */
-export type RelationChoice = { role: ConnectionRole; parentType: ParentType; partnershipStatus: PartnershipStatus };
+export type RelationChoice<Role = ConnectionRole> = {
+  role: Role;
+  parentType: ParentType;
+  partnershipStatus: PartnershipStatus;
+};
 
 /** A second relation that a new relative is likely to have. `choice.role` is what `person` is to the new relative. */
-export type LinkSuggestion = { person: GenogramPerson; choice: RelationChoice; isDefault: boolean };
+export type LinkSuggestion = {
+  person: GenogramPerson;
+  choice: RelationChoice<'parent' | 'partner' | 'child'>;
+  isDefault: boolean;
+};
 
-export const createRelationChoice = (role: ConnectionRole, relation?: GenogramRelationData): RelationChoice => ({
+export const createRelationChoice = <Role extends ConnectionRole>(
+  role: Role,
+  relation?: GenogramRelationData
+): RelationChoice<Role> => ({
   role,
   parentType: relation?.parentType ?? 'birth',
   partnershipStatus: relation?.partnershipStatus ?? 'together'

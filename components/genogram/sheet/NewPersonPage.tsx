@@ -1,0 +1,19 @@
+import { useUser } from '@/hooks/useSession';
+
+import type { GenogramEditor } from '../useGenogramEditor';
+
+import { PersonFields } from './PersonFields';
+import { PersonForm } from './PersonForm';
+
+type Props = { editor: GenogramEditor; onDone: () => void };
+
+/** Adds a person with no relations. The first person is the user. */
+export const NewPersonPage = ({ editor: { genogram, addPerson }, onDone }: Props) => {
+  const user = useUser();
+  const initialDetails = genogram.people.length === 0 ? { name: user?.displayName, isSelf: true } : {};
+  return (
+    <PersonForm formKey="new" initialDetails={initialDetails} onSave={addPerson} onDone={onDone}>
+      <PersonFields genogram={genogram} />
+    </PersonForm>
+  );
+};
