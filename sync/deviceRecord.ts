@@ -3,7 +3,6 @@ import {
   isTextPart,
   type RecordChange,
   type RecordData,
-  stampAllParts,
   type SyncedRecord,
   updateEarlierVersions
 } from '@leeward/domain';
@@ -80,24 +79,4 @@ export const applySyncedRecord = (
   if (!unsent || unsent.change.changeId !== acceptedChangeId) return { kind, id, synced, unsent, recoveredDraft };
   const lostData = synced.deleted && unsent.hasNewText ? unsent.change.data : null;
   return { kind, id, synced, unsent: null, recoveredDraft: lostData ?? recoveredDraft };
-};
-
-/** Queues all that the device knows of the record, with its original stamps, for a server that may have lost it. */
-export const requeueRecord = (record: DeviceRecord, changeId: string): DeviceRecord => {
-  const { kind, synced, unsent } = record;
-  if (!synced) return record;
-  const syncedStamps = synced.partStamps ?? stampAllParts(kind, synced.data ?? null, synced.updatedAt);
-  const change: RecordChange = {
-    changeId,
-    kind,
-    id: record.id,
-    updatedAt: getCurrentStamp(record),
-    baseUpdatedAt: null,
-    data: getCurrentData(record),
-    series: { id: changeId, index: 0 },
-    partStamps: { ...syncedStamps, ...unsent?.change.partStamps },
-    addedVersions: getEarlierVersions(record),
-    removedVersionIds: unsent?.change.removedVersionIds ?? []
-  };
-  return { ...record, synced: null, unsent: { change, refusalCode: null, hasNewText: Boolean(unsent?.hasNewText) } };
 };

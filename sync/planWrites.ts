@@ -1,8 +1,8 @@
 import {
   applyGenogramWrite,
+  assertGenogramWrite,
   copyParts,
   createGenogramGraph,
-  assertGenogramWrite,
   getRecordKey,
   isTextPart,
   listDifferingParts,

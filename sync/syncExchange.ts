@@ -10,8 +10,9 @@ import {
   toSyncChange
 } from '@leeward/domain';
 
-import { applySyncedRecord, requeueRecord } from './deviceRecord';
+import { applySyncedRecord } from './deviceRecord';
 import { INITIAL_SYNC_STATE, type RecordStorage } from './recordStorage';
+import { requeueRecord } from './requeueRecord';
 import type { DeviceRecord } from './types';
 
 // Leaves room for the cursor and the JSON around the changes.
@@ -73,7 +74,7 @@ export const applyResponse = async (
 
   if (state.epoch !== null && state.epoch !== response.epoch) {
     const records = await storage.readAllRecords();
-    await storage.writeRecords(records.map((record) => requeueRecord(record, createId())));
+    await storage.writeRecords(records.map((record) => requeueRecord(record, createId)));
     await storage.writeSyncState({ ...state, cursor: null, epoch: response.epoch });
     return false;
   }

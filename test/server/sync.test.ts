@@ -1,8 +1,8 @@
-import { describeApi } from './support/describeApi';
-import { createChange, createStamp, createSyncClient } from './support/syncClient';
+import { markAttemptSubmitted } from '../../server/src/sync/markAttemptSubmitted';
 import { createAttemptData, createEntryData, createPersonData, createRelationData } from '../support/recordFixtures';
 
-import { markAttemptSubmitted } from '../../server/src/sync/markAttemptSubmitted';
+import { describeApi } from './support/describeApi';
+import { createChange, createStamp, createSyncClient } from './support/syncClient';
 
 const createEntryChange = (id, situation = 'Text', overrides = {}) =>
   createChange('journalEntry', id, createEntryData({ situation }), overrides);

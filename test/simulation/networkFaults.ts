@@ -26,7 +26,7 @@ const editWhileInFlight = async ({ world, device, runUserAction }, request) => {
 };
 
 /** A 401, after which the same user signs in again. */
-const expireSession = async ({ device }) => {
+export const expireSession = async ({ device }) => {
   device.engine.close();
   await device.engine.repository.clearSyncedData().finally(device.relaunch);
   return throwNetworkError();
@@ -41,6 +41,5 @@ export const NETWORK_BEHAVIOURS = [
   repeatRequest,
   delayRequest,
   editWhileInFlight,
-  editWhileInFlight,
-  expireSession
+  editWhileInFlight
 ];

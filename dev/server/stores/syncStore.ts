@@ -8,6 +8,7 @@ import {
   type SyncCounter,
   type SyncStore
 } from '../../../server/src/sync/store';
+
 import type { MemoryDatabase } from './memoryDatabase';
 
 /** `rows` iterates in sequence order. */

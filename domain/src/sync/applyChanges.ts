@@ -1,9 +1,9 @@
 import { applyGenogramWrite, assertGenogramWrite, createGenogramGraph, sortWrites } from './genogramIntegrity';
 import { isEqualJson } from './json';
-import { parseRecordData } from './parseRecordData';
-import { RecordError, type RefusalCode } from './recordError';
 import { getLastEditStamp, mergeChange, overwriteRecord, type ServerRecord } from './mergeChange';
+import { parseRecordData } from './parseRecordData';
 import type { RecordChange, SyncRefusal } from './protocol';
+import { RecordError, type RefusalCode } from './recordError';
 import { getRecordKey, type RecordData, type RecordReference, type RecordWrite } from './recordKinds';
 
 export type ChangeOutcome = {

@@ -11,8 +11,14 @@ export const isPlainObject = (value: unknown): value is Record<string, unknown> 
 
 export const isValidId = (value: unknown): value is string => typeof value === 'string' && ID_PATTERN.test(value);
 
+// Date.parse reads 30 February as 2 March.
+const isCalendarDate = (date: string): boolean => new Date(date).toISOString().startsWith(date);
+
 export const isTimestamp = (value: unknown): value is string =>
-  typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && !Number.isNaN(Date.parse(value));
+  typeof value === 'string' &&
+  TIMESTAMP_PATTERN.test(value) &&
+  !Number.isNaN(Date.parse(value)) &&
+  isCalendarDate(value.slice(0, 10));
 
 export const idSchema = string().matches(ID_PATTERN, 'invalid_value');
 

@@ -123,7 +123,7 @@ export const mergeChange = (
     partStamps,
     earlierVersions: updateEarlierVersions(stored.earlierVersions, { ...change, addedVersions }, data),
     appliedSeries: [series, ...otherSeries].slice(0, MAX_APPLIED_SERIES_COUNT),
-    authorSeriesId: updatedAt === stored.updatedAt ? stored.authorSeriesId : newAuthorSeriesId
+    authorSeriesId: updatedAt === stored.updatedAt ? (stored.authorSeriesId ?? newAuthorSeriesId) : newAuthorSeriesId
   };
 };
 

@@ -1,6 +1,7 @@
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
+
 import { records, syncCounters } from './schema';
 import { MAX_PAGE_BYTES, MAX_PAGE_RECORD_COUNT } from './store';
 

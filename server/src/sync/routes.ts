@@ -4,6 +4,7 @@ import { Type } from '@sinclair/typebox';
 import type { ServerContext } from '../context';
 import type { App } from '../http/app';
 import { createEnumSchema, createNullableSchema, dateTimeSchema } from '../http/schemas';
+
 import { synchronize } from './synchronize';
 
 const describeField = (description: string) => Type.Optional(Type.Unknown({ description }));

@@ -1,8 +1,9 @@
-import { type ServerRecord, toSyncedRecord } from '@leeward/domain';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { type ServerRecord, toSyncedRecord } from '@leeward/domain';
 
 import { type Database, runTransaction, type Transaction } from '../database/connection';
 import type { SqlContext } from '../database/sqlContext';
+
 import { counterColumns, prepareSyncQueries, recordUpsert } from './preparedQueries';
 import { records, syncCounters } from './schema';
 import type { RecordSelection, SyncCounter, SyncStore } from './store';

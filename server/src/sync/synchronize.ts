@@ -9,6 +9,7 @@ import {
 } from '@leeward/domain';
 
 import type { Clock } from '../clock';
+
 import { formatCursor } from './cursor';
 import { pullRecords } from './pullRecords';
 import { pushChanges } from './pushChanges';
