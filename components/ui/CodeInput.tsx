@@ -21,6 +21,8 @@ export const CodeInput = ({ label, length, ...inputProps }: Props) => (
     autoCapitalize="characters"
     keyboardAppearance="dark"
     rootStyle={{ gap: 8 }}
+    // The cells display the code, so the input that overlays them must not draw it too.
+    textInputStyle={{ color: 'transparent' }}
     renderCell={({ index, symbol, isFocused }) => (
       <View
         key={index}

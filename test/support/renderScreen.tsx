@@ -7,7 +7,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { renderAsync } from '@testing-library/react-native';
+import { configure, renderAsync } from '@testing-library/react-native';
 
 import '@/locales/i18n';
 
@@ -15,6 +15,9 @@ import { mockApi } from './mockApi';
 import { registerTestServices, TEST_USER } from './testServices';
 
 const Stack = createNativeStackNavigator();
+
+// The first render loads many modules, which exceeds the default of one second on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 // Garbage-collection timers would keep Jest from exiting.
 const { queries, mutations } = queryClient.getDefaultOptions();
