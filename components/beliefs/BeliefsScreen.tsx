@@ -1,3 +1,52 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SyncStatusLine } from '@/components/sync/SyncStatusLine';
+import { Button } from '@/components/ui/Button';
+import { MessageCard } from '@/components/ui/MessageCard';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
+import { Spinner } from '@/components/ui/Spinner';
+import { useSyncRefreshControl } from '@/components/writing/useSyncRefreshControl';
+import { useRecords } from '@/hooks/useRecords';
+import plusIcon from '@iconify-icons/mdi/plus';
+import lightbulbIcon from '@iconify-icons/mdi/head-lightbulb-outline';
+import { type BeliefWorksheet, sortWorksheets } from '@leeward/domain';
+import { useNavigation } from '@react-navigation/native';
 
-export const BeliefsScreen = () => <Screen title="PLACEHOLDER Beliefs">{null}</Screen>;
+import { WorksheetCard } from './WorksheetCard';
+
+const renderItem = ({ item }: { item: BeliefWorksheet }) => <WorksheetCard worksheet={item} />;
+
+export const BeliefsScreen = () => {
+  const { t } = useTranslation('beliefs');
+  const navigation = useNavigation();
+  const refreshControl = useSyncRefreshControl();
+  const { records, isLoaded } = useRecords('beliefWorksheet');
+  const worksheets = useMemo(() => sortWorksheets(records), [records]);
+  const startWorksheet = () => navigation.navigate('BeliefWorksheet');
+
+  const emptyCard = (
+    <MessageCard
+      icon={lightbulbIcon}
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={{ label: t('empty.action'), onPress: startWorksheet }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      isScrollable={false}
+      footer={worksheets.length > 0 && <Button icon={plusIcon} label={t('newWorksheet')} onPress={startWorksheet} />}
+    >
+      <ScreenList
+        data={worksheets}
+        renderItem={renderItem}
+        refreshControl={refreshControl}
+        ListHeaderComponent={<SyncStatusLine />}
+        ListEmptyComponent={isLoaded ? emptyCard : <Spinner />}
+      />
+    </Screen>
+  );
+};

@@ -13,7 +13,6 @@ export const ExportWritingRow = () => {
   const isIncomplete = syncStatus.isLoaded && syncStatus.lastSyncedAt === null;
   const { mutate, isPending } = useMutation({
     mutationFn: exportWriting,
-    networkMode: 'always',
     onError: () => showToast({ message: t('export.failed'), isError: true })
   });
   const description = t(isIncomplete ? 'export.incomplete' : 'export.subtitle');

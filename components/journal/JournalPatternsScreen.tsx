@@ -1,3 +1,62 @@
-import { Screen } from '@/components/ui/Screen';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { MessageCard } from '@/components/ui/MessageCard';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
+import { useJournalEntries } from '@/hooks/useJournalEntries';
+import { useToday } from '@/hooks/useToday';
+import chartIcon from '@iconify-icons/mdi/chart-box-outline';
+import { filterEntries, PERIOD_DAY_COUNTS, type PeriodDayCount, selectPeriod } from '@leeward/domain';
+import { useNavigation } from '@react-navigation/native';
 
-export const JournalPatternsScreen = () => <Screen title="PLACEHOLDER JournalPatterns">{null}</Screen>;
+import { PeriodCharts } from './patterns/PeriodCharts';
+import { SelectionSheet } from './patterns/SelectionSheet';
+import type { EntrySelection } from './patterns/types';
+
+export const JournalPatternsScreen = () => {
+  const { t } = useTranslation('journal');
+  const navigation = useNavigation();
+  const { entries, isLoaded } = useJournalEntries();
+  const today = useToday();
+  const [dayCount, setDayCount] = useState<PeriodDayCount>(30);
+  const [selection, setSelection] = useState<EntrySelection | null>(null);
+  const period = useMemo(() => selectPeriod(entries, today, dayCount), [entries, today, dayCount]);
+  const hasEntries = period.entries.length > 0;
+
+  return (
+    <Screen title={t('patterns.title')} isScrollable={false}>
+      <View role="radiogroup" aria-label={t('patterns.period')} className="flex-row flex-wrap gap-x-2 px-5">
+        {PERIOD_DAY_COUNTS.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={t(`patterns.periods.${option}`)}
+            isSelected={option === dayCount}
+            onPress={() => setDayCount(option)}
+          />
+        ))}
+      </View>
+      <ScreenScrollView>
+        {!isLoaded && <Spinner />}
+        {isLoaded && hasEntries && <PeriodCharts period={period} onSelect={setSelection} />}
+        {isLoaded && !hasEntries && (
+          <MessageCard
+            icon={chartIcon}
+            title={t('patterns.emptyTitle')}
+            message={t('patterns.emptyMessage')}
+            action={{ label: t('newEntry'), onPress: () => navigation.navigate('JournalEditor') }}
+          />
+        )}
+      </ScreenScrollView>
+      {selection && (
+        <SelectionSheet
+          title={selection.title}
+          entries={filterEntries(period.entries, selection.filter)}
+          onClose={() => setSelection(null)}
+        />
+      )}
+    </Screen>
+  );
+};

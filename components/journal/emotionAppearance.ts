@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ColorName } from '@/constants/tokens';
-import { type EmotionFamily, getEmotionFamily, isKnownEmotion } from '@leeward/domain';
+import { type EmotionFamily, getEmotionFamily, isKnownEmotion, type JournalEmotion } from '@leeward/domain';
 
 export const FAMILY_COLORS: Record<EmotionFamily, ColorName> = {
   anger: 'fight',
@@ -19,3 +19,6 @@ export const getEmotionColor = (name: string): ColorName => {
 
 export const getEmotionLabel = (t: TFunction<'journal'>, name: string): string =>
   isKnownEmotion(name) ? t(`emotions.${name}`) : name.replaceAll('_', ' ');
+
+export const formatEmotion = (t: TFunction<'journal'>, { name, intensity }: JournalEmotion): string =>
+  `${getEmotionLabel(t, name)} ${intensity}`;

@@ -24,10 +24,13 @@ export const listEntryTexts = (entry: JournalEntryData): string[] =>
   JOURNAL_TEXT_FIELDS.map((field) => entry[field]).filter((text) => text.trim() !== '');
 
 /** Any one part makes an entry. */
-export const journalEntryFormSchema = journalEntrySchema.test('hasContent', (entry, { createError }) => {
-  const hasContent = entry.emotions.length > 0 || entry.reactionPattern !== null || listEntryTexts(entry).length > 0;
-  return hasContent || createError({ path: 'emotions', message: 'empty_entry' });
-});
+export const hasEntryContent = (entry: JournalEntryData): boolean =>
+  entry.emotions.length > 0 || entry.reactionPattern !== null || listEntryTexts(entry).length > 0;
+
+export const journalEntryFormSchema = journalEntrySchema.test(
+  'hasContent',
+  (entry, { createError }) => hasEntryContent(entry) || createError({ path: 'emotions', message: 'empty_entry' })
+);
 
 /** Equal times are ordered by id, so that every device shows the same order. */
 export const sortNewestFirst = <Item extends { id: string }>(

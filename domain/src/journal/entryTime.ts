@@ -28,3 +28,9 @@ export const getEntryDay = ({ createdAt, utcOffsetMin }: EntryTime): number =>
 
 /** Inverse of getEntryDay, for formatting. */
 export const getDayMoment = (day: number): Moment => moment.utc(day * DAY_MS);
+
+/** Checks the date that an entry is moved to. A date before 1970 is taken for a typing error. */
+export const findEntryDateError = (date: Date, now: Date): 'invalid_date' | 'future_date' | null => {
+  if (Number.isNaN(date.getTime()) || date.getTime() < 0) return 'invalid_date';
+  return date > now ? 'future_date' : null;
+};

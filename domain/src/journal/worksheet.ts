@@ -66,8 +66,10 @@ export const hasWorksheetAnswer = (worksheet: BeliefWorksheetData): boolean =>
   WORKSHEET_STEPS.some((step) => isStepAnswered(worksheet, step));
 
 /** A draft resumes at its last answered step, because that answer may be unfinished. */
-export const getResumeStepIndex = (worksheet: BeliefWorksheetData): number =>
-  Math.max(0, WORKSHEET_STEPS.map((step) => isStepAnswered(worksheet, step)).lastIndexOf(true));
+export const getResumeStepIndex = (worksheet: BeliefWorksheetData): number => {
+  if (worksheet.status === 'done') return WORKSHEET_REVIEW_INDEX;
+  return Math.max(0, WORKSHEET_STEPS.map((step) => isStepAnswered(worksheet, step)).lastIndexOf(true));
+};
 
 export const getWorksheetTimestamp = ({ data, updatedAt }: BeliefWorksheet): string => data.createdAt ?? updatedAt;
 

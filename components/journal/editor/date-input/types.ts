@@ -1,0 +1,6 @@
+export type DateTimeInputProps = {
+  value: Date;
+  maximumDate: Date;
+  /** The caller validates `date`: not every picker enforces `maximumDate`, and typed input can be incomplete. */
+  onChange: (date: Date) => void;
+};

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { ValueBar } from '@/components/writing/ValueBar';
+import type { ColorName } from '@/constants/tokens';
+
+import { describeCountChange } from './patternTexts';
+
+type Props = {
+  label: string;
+  color: ColorName;
+  count: number;
+  highestCount: number;
+  /** Null if the periods are not comparable. */
+  previousCount: number | null;
+  detail?: string;
+  onPress: () => void;
+};
+
+export const CountBar = ({ label, color, count, highestCount, previousCount, detail, onPress }: Props) => {
+  const { t } = useTranslation('journal');
+  const captions = [detail, previousCount !== null && describeCountChange(t, count - previousCount)].filter(Boolean);
+  return (
+    <Pressable
+      role="button"
+      aria-label={[label, t('entryCount', { count }), ...captions].join(', ')}
+      disabled={count === 0}
+      onPress={() => onPress()}
+      className="min-h-touch justify-center gap-1 px-4 py-2 active:bg-raised"
+    >
+      <View className="flex-row justify-between gap-3">
+        <Text variant="strong" className="shrink">
+          {label}
+        </Text>
+        <Text variant="strong">{count}</Text>
+      </View>
+      <ValueBar fraction={count / highestCount} color={color} />
+      {captions.length > 0 && (
+        <Text variant="caption" color="mist">
+          {captions.join(' · ')}
+        </Text>
+      )}
+    </Pressable>
+  );
+};
