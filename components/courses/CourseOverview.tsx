@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useLessonActivities } from '@/hooks/useCourses';
+import { type Course, getCourseProgress } from '@leeward/domain';
+
+import { CourseArtwork } from './CourseArtwork';
+import { CourseStatus } from './CourseStatus';
+import { LessonList } from './LessonList';
+import { NextLessonButton } from './NextLessonButton';
+
+export const CourseOverview = ({ course }: { course: Course }) => {
+  const { t } = useTranslation('courses');
+  const { nextLesson, lastActiveAt } = getCourseProgress(course, useLessonActivities());
+  const footer = nextLesson && (
+    <NextLessonButton
+      lesson={nextLesson}
+      lessonNumber={course.lessons.indexOf(nextLesson) + 1}
+      isCourseStarted={lastActiveAt !== null}
+    />
+  );
+
+  return (
+    <Screen title={t('course')} footer={footer}>
+      <Card hasPadding={false}>
+        <CourseArtwork courseId={course.id} />
+      </Card>
+      <View className="gap-1.5">
+        <Text role="heading" aria-level={2} variant="title">
+          {course.title}
+        </Text>
+        <Text color="mist">{course.description}</Text>
+        <CourseStatus course={course} />
+      </View>
+      {!nextLesson && (
+        <Card tint="sea" className="gap-1">
+          <Text variant="strong">{t('finished.title')}</Text>
+          <Text variant="small" color="mist">
+            {t('finished.message')}
+          </Text>
+        </Card>
+      )}
+      <Section title={t('lessons')}>
+        <Card hasPadding={false}>
+          {/* Moves the first row's divider outside the card, which clips it. */}
+          <View className="-mt-px">
+            <LessonList lessons={course.lessons} />
+          </View>
+        </Card>
+      </Section>
+    </Screen>
+  );
+};
