@@ -1,14 +1,26 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import { FormField } from '@/components/ui/FormField';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { WORKSHEET_STEPS, type WorksheetStep } from '@leeward/domain';
+import { BELIEF_THOUGHT_LIMIT, DEFAULT_TEXT_LIMIT, WORKSHEET_STEPS, type WorksheetStep } from '@leeward/domain';
 
+import { ServesField } from './ServesField';
 import { StepContext } from './StepContext';
-import { StepFields } from './StepFields';
+import { StrengthFields } from './StrengthFields';
 
-export const StepPage = ({ step }: { step: WorksheetStep }) => {
+type Props = { step: WorksheetStep };
+
+const AnswerField = ({ step }: Props) => {
+  const { t } = useTranslation('beliefs');
+  if (step === 'serves') return <ServesField />;
+  if (step === 'strengthAfter') return <StrengthFields isLastStep />;
+  const maxCodePoints = step === 'thought' || step === 'alternative' ? BELIEF_THOUGHT_LIMIT : DEFAULT_TEXT_LIMIT;
+  return <FormField multiline name={step} label={t(`steps.${step}.label`)} maxCodePoints={maxCodePoints} />;
+};
+
+export const StepPage = ({ step }: Props) => {
   const { t } = useTranslation('beliefs');
   const question = t(`steps.${step}.question`);
   // Screen reader focus stays on the footer's button when the step changes.
@@ -24,8 +36,8 @@ export const StepPage = ({ step }: { step: WorksheetStep }) => {
         </Text>
         <Text color="mist">{t(`steps.${step}.prompt`)}</Text>
       </View>
-      <StepFields step={step} />
-      <View className="mt-1 gap-1 border-l-2 border-outline pl-3">
+      <AnswerField step={step} />
+      <View className="my-1 gap-1 border-l-2 border-outline pl-3">
         <Text variant="overline" color="mist">
           {t('example')}
         </Text>
@@ -33,6 +45,7 @@ export const StepPage = ({ step }: { step: WorksheetStep }) => {
           {t(`steps.${step}.example`)}
         </Text>
       </View>
+      {step === 'thought' && <StrengthFields isLastStep={false} />}
     </>
   );
 };

@@ -8,36 +8,41 @@ import { useRouteParams } from '@/hooks/useRouteParams';
 import notebookIcon from '@iconify-icons/mdi/notebook-outline';
 
 import { EntryEditor } from './editor/EntryEditor';
+import { EntryReader } from './reader/EntryReader';
 import { useEntryDraft } from './useEntryDraft';
 
-const EntryLoader = ({ entryId }: { entryId: string | undefined }) => {
+/** A stored entry opens for reading, unless it has a draft. */
+const EntryPage = ({ entryId }: { entryId: string | undefined }) => {
   const { t } = useTranslation('journal');
   const { record, isLoaded: isRecordLoaded } = useRecord('journalEntry', entryId);
   const draftStore = useEntryDraft(entryId);
-  const isLoaded = isRecordLoaded && draftStore.isLoaded;
+  const [isEditing, setIsEditing] = useState(false);
 
-  // An open editor stays open, with its text, if another device deletes the entry.
-  const [isEditorOpen, setIsEditorOpen] = useState(false);
-  if (!isEditorOpen && isLoaded && (!entryId || record || draftStore.draft)) setIsEditorOpen(true);
-
-  if (isEditorOpen) return <EntryEditor entryId={entryId} storedData={record?.data ?? null} draftStore={draftStore} />;
-  return (
-    <Screen title={t(entryId ? 'editor.title' : 'newEntry')}>
-      {isLoaded ? (
-        <MessageCard
-          icon={notebookIcon}
-          color="mist"
-          title={t('editor.missingTitle')}
-          message={t('record.missingMessage')}
-        />
-      ) : (
+  if (!isRecordLoaded || !draftStore.isLoaded) {
+    return (
+      <Screen title={t(entryId ? 'editor.title' : 'newEntry')}>
         <Spinner />
-      )}
+      </Screen>
+    );
+  }
+  // The editor needs no record, so it keeps its text if another device deletes the entry.
+  if (isEditing || !entryId || draftStore.draft) {
+    return <EntryEditor entryId={entryId} storedData={record?.data ?? null} draftStore={draftStore} />;
+  }
+  if (record) return <EntryReader entry={record} onEdit={() => setIsEditing(true)} />;
+  return (
+    <Screen title={t('editor.title')}>
+      <MessageCard
+        icon={notebookIcon}
+        color="mist"
+        title={t('editor.missingTitle')}
+        message={t('record.missingMessage')}
+      />
     </Screen>
   );
 };
 
 export const JournalEditorScreen = () => {
   const entryId = useRouteParams<'JournalEditor'>()?.entryId;
-  return <EntryLoader key={entryId} entryId={entryId} />;
+  return <EntryPage key={entryId} entryId={entryId} />;
 };

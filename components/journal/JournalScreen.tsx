@@ -76,7 +76,7 @@ export const JournalScreen = () => {
           <Button
             icon={pencilIcon}
             label={t('newEntry')}
-            className="absolute bottom-4 right-5 shadow-lg shadow-night"
+            className="absolute bottom-6 right-5 shadow-lg shadow-night"
             onPress={startEntry}
           />
         </>

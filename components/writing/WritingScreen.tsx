@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 
 type Props = {
   title: string;
-  actions: ReactNode;
+  actions?: ReactNode;
   /** Every text that the user has written on the screen. */
   texts: string[];
   errorMessage: string | undefined;

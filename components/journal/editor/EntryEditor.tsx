@@ -3,7 +3,6 @@ import { FormikProvider } from 'formik';
 import { EarlierVersionsButton } from '@/components/sync/EarlierVersionsButton';
 import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/Screen';
-import { DeleteRecordButton } from '@/components/writing/DeleteRecordButton';
 import { LeaveGuard } from '@/components/writing/LeaveGuard';
 import { WritingScreen } from '@/components/writing/WritingScreen';
 import { listEntryTexts } from '@leeward/domain';
@@ -13,7 +12,6 @@ import { EntryDateField } from './EntryDateField';
 import { EntryTextField, OptionalEntryTextField } from './EntryTextField';
 import { ReactionPatternField } from './ReactionPatternField';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
-import { StartWorksheetRow } from './StartWorksheetRow';
 import { type EntryEditorInput, useEntryEditorState } from './useEntryEditorState';
 
 export const EntryEditor = (input: EntryEditorInput) => {
@@ -24,20 +22,7 @@ export const EntryEditor = (input: EntryEditorInput) => {
   return (
     <FormikProvider value={editor.form}>
       <WritingScreen
-        title={t(entryId ? 'editor.title' : 'newEntry')}
-        actions={
-          entryId &&
-          storedData && (
-            <DeleteRecordButton
-              kind="journalEntry"
-              id={entryId}
-              label={t('editor.delete')}
-              question={t('editor.deleteTitle')}
-              deletedMessage={t('editor.deleted')}
-              onDeleted={editor.closeEditor}
-            />
-          )
-        }
+        title={t(entryId ? 'editor.editTitle' : 'newEntry')}
         texts={listEntryTexts(editor.form.values)}
         errorMessage={editor.errorMessage}
         footer={<Button label={t('common:actions.save')} onPress={editor.form.submitForm} />}
@@ -57,7 +42,6 @@ export const EntryEditor = (input: EntryEditorInput) => {
           <OptionalEntryTextField name="reaction" />
           <OptionalEntryTextField name="insight" />
           <OptionalEntryTextField name="differentlyNote" />
-          {entryId && storedData && <StartWorksheetRow entryId={entryId} />}
         </ScreenScrollView>
       </WritingScreen>
       <LeaveGuard isActive={editor.isLeaveGuarded} onDiscard={editor.deleteDraft} />

@@ -36,15 +36,12 @@ export const useEntryEditorState = ({ entryId, storedData, draftStore }: EntryEd
   const [storageError, setStorageError] = useState<unknown>(null);
 
   const deleteDraft = () => void clearDraft().catch(showSaveError);
-  const closeEditor = () => {
-    deleteDraft();
-    closeScreen();
-  };
 
   const saveEntry = async (values: JournalEntryData) => {
     await saveRecord('journalEntry', id, values, { baseData });
     AccessibilityInfo.announceForAccessibility(t('editor.saved'));
-    closeEditor();
+    deleteDraft();
+    closeScreen();
   };
 
   const form = useFormik({
@@ -84,7 +81,6 @@ export const useEntryEditorState = ({ entryId, storedData, draftStore }: EntryEd
     // The Journal lists the draft of a new entry, but the draft of an edit would be out of sight.
     isLeaveGuarded: hasChanges && !isClosing && (entryId !== undefined || storageError !== null),
     resetEditor,
-    deleteDraft,
-    closeEditor
+    deleteDraft
   };
 };

@@ -19,11 +19,11 @@ type Props = {
 
 export const CountBar = ({ label, color, count, highestCount, previousCount, detail, onPress }: Props) => {
   const { t } = useTranslation('journal');
-  const captions = [detail, previousCount !== null && describeCountChange(t, count - previousCount)].filter(Boolean);
+  const change = previousCount === null ? undefined : describeCountChange(t, count - previousCount);
   return (
     <Pressable
       role="button"
-      aria-label={[label, t('entryCount', { count }), ...captions].join(', ')}
+      aria-label={[label, t('entryCount', { count }), change, detail].filter(Boolean).join(', ')}
       disabled={count === 0}
       onPress={() => onPress()}
       className="min-h-touch justify-center gap-1 px-4 py-2 active:bg-raised"
@@ -35,10 +35,15 @@ export const CountBar = ({ label, color, count, highestCount, previousCount, det
         <Text variant="strong">{count}</Text>
       </View>
       <ValueBar fraction={count / highestCount} color={color} />
-      {captions.length > 0 && (
-        <Text variant="caption" color="mist">
-          {captions.join(' · ')}
-        </Text>
+      {(detail ?? change) !== undefined && (
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="caption" color="mist">
+            {detail}
+          </Text>
+          <Text variant="caption" color="mist">
+            {change}
+          </Text>
+        </View>
       )}
     </Pressable>
   );

@@ -29,6 +29,7 @@ export const PairsSection = ({ period, onSelect }: PatternSectionProps) => {
   const { t } = useTranslation('journal');
   const rows = countEmotions(period.entries)
     .filter(({ patternCounts }) => sumPatternCounts(patternCounts) > 0)
+    .sort((first, second) => sumPatternCounts(second.patternCounts) - sumPatternCounts(first.patternCounts))
     .slice(0, MAX_ROW_COUNT);
   if (rows.length === 0) return null;
   const highestCount = Math.max(...rows.flatMap(({ patternCounts }) => Object.values(patternCounts)));

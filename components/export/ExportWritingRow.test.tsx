@@ -1,0 +1,101 @@
+import { useToastStore } from '@/stores/toastStore';
+import {
+  BERLIN_NEW_YEAR,
+  createEntry,
+  createFinishedWorksheetData,
+  MULTILINGUAL_TEXT
+} from '@/test/support/journalFixtures';
+import { renderScreen } from '@/test/support/renderScreen';
+import { pressControl, storeRecords } from '@/test/support/writingActions';
+
+import { ExportWritingRow } from './ExportWritingRow';
+
+const ENTRY = createEntry('entry-1', {
+  ...BERLIN_NEW_YEAR,
+  emotions: { anger: 6 },
+  situation: MULTILINGUAL_TEXT,
+  reactionPattern: 'fight',
+  insight: '{{date}} $t(title) <b>'
+});
+
+const EXPECTED_SECTIONS = `Journal
+=======
+
+
+1 January 2027, 12:30 AM
+------------------------
+
+Emotions
+Anger, 6 of 10
+
+What happened
+${MULTILINGUAL_TEXT}
+
+Reaction pattern
+Fight
+
+My insight
+{{date}} $t(title) <b>
+
+
+Beliefs
+=======
+
+
+5 January 2027
+--------------
+
+Automatic thought
+I always fail
+
+Evidence for
+One missed deadline
+
+Evidence against
+Ten met deadlines
+
+Does it serve me?
+No
+
+Supportive alternative
+I usually manage
+
+Belief in the old thought
+Before: 80 of 100
+After: 40 of 100
+`;
+
+let shareFile;
+beforeEach(async () => {
+  ({ shareFile } = (await renderScreen(ExportWritingRow)).fileSharing);
+});
+
+const getLastToastMessage = () => useToastStore.getState().queue.at(-1).message;
+
+test('exports unsent writing unchanged while the server is unreachable', async () => {
+  await storeRecords('journalEntry', [ENTRY]);
+  await storeRecords('beliefWorksheet', [{ id: 'worksheet-1', data: createFinishedWorksheetData() }]);
+  await pressControl(/^Export/);
+
+  const [{ content }] = shareFile.mock.lastCall;
+  expect(content.slice(content.indexOf('Journal\n'))).toBe(EXPECTED_SECTIONS);
+});
+
+test('the file says so if the device has never finished a sync', async () => {
+  await storeRecords('journalEntry', [ENTRY]);
+  await pressControl(/^Export/);
+  expect(shareFile.mock.lastCall[0].content).toContain('writing from other devices may be missing');
+});
+
+test('shares no file when nothing has been written', async () => {
+  await pressControl(/^Export/);
+  expect(shareFile).not.toHaveBeenCalled();
+  expect(getLastToastMessage()).toBe('There is nothing to export yet.');
+});
+
+test('reports a failure to share the file', async () => {
+  shareFile.mockRejectedValue(new Error('No space left on device'));
+  await storeRecords('journalEntry', [ENTRY]);
+  await pressControl(/^Export/);
+  expect(getLastToastMessage()).toBe('The file couldn’t be exported. Please try again.');
+});
