@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
-
 import escapeHtml from 'escape-html';
 import { fastify } from 'fastify';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
 import type { MailMessage } from '../../server/src/mail/mailer';
+
 import { renderPage } from './renderPage';
 
 export type MailSink = { smtpUrl: string; inboxUrl: string; stop: () => Promise<void> };
@@ -37,6 +37,7 @@ export const startMailSink = async (onMessage: (message: MailMessage) => void): 
         .then(() => callback(), callback);
     }
   });
+  smtpServer.on('error', (error) => console.error(`Mail sink connection failed: ${error.message}`));
   const smtpListener = smtpServer.listen(0, LOOPBACK_HOST);
   await once(smtpListener, 'listening');
 

@@ -1,5 +1,4 @@
 import { userInfo } from 'node:os';
-
 import { Client, escapeIdentifier } from 'pg';
 
 import { getDriverError } from '../../server/src/database/errors';

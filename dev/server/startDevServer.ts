@@ -9,15 +9,16 @@ import type { MailMessage } from '../../server/src/mail/mailer';
 import { createSmtpMailer } from '../../server/src/mail/smtpMailer';
 import { openSqlStores } from '../../server/src/openSqlStores';
 import { CONTENT_DIRECTORY } from '../../server/src/paths';
+
 import { startAppleIssuer } from './apple/startAppleIssuer';
+import { loadSampleData, SAMPLE_ACCOUNTS } from './sampleData/loadSampleData';
+import type { SampleAccount } from './sampleData/sampleContext';
+import { createMemoryStores } from './stores/createMemoryStores';
 import { DEV_SETTINGS, DEV_SHUTDOWN_TIMEOUT_MS, type StoreKind } from './devSettings';
 import { extractCode } from './extractCode';
 import { startMailSink } from './mailSink';
 import { ensureDevDatabase } from './postgres';
-import { loadSampleData, SAMPLE_ACCOUNTS } from './sampleData/loadSampleData';
-import type { SampleAccount } from './sampleData/sampleContext';
 import { createSandboxPurchaseVerifier } from './sandboxPurchaseVerifier';
-import { createMemoryStores } from './stores/createMemoryStores';
 
 type DevServerOptions = {
   storeKind: StoreKind;

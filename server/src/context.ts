@@ -1,13 +1,13 @@
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { AppleClient } from './apple/client';
-import type { Clock } from './clock';
 import type { DataKeys } from './crypto/keys';
 import type { Signer } from './crypto/signer';
 import type { HttpSettings } from './http/createApp';
 import type { Mailer } from './mail/mailer';
 import type { PurchaseVerifier } from './purchases/verifier';
 import type { RateLimiter } from './rateLimits/rateLimiter';
+import type { Clock } from './clock';
 import type { Stores } from './stores';
 
 export type ServerSettings = HttpSettings & {

@@ -2,14 +2,12 @@ import { registerAppleRoutes } from './apple/routes';
 import { registerAuthRoutes } from './auth/routes';
 import { registerCompassRoutes } from './compass/routes';
 import { registerContentRoutes } from './content/routes';
-import type { ServerContext, ServerOptions } from './context';
 import { registerCourseRoutes } from './courses/routes';
 import { createSigner } from './crypto/signer';
 import type { App } from './http/app';
 import { createApp } from './http/createApp';
 import { registerHealthRoute } from './http/healthRoute';
 import { registerOpenApi } from './http/openApi';
-import { registerMaintenance } from './maintenance';
 import { registerMapRoutes } from './maps/routes';
 import { registerMeRoutes } from './me/routes';
 import { registerMediaRoutes } from './media/routes';
@@ -17,6 +15,8 @@ import { registerPurchaseRoutes } from './purchases/routes';
 import { createRateLimiter } from './rateLimits/rateLimiter';
 import { registerSessionHook } from './sessions/sessionHook';
 import { registerSyncRoutes } from './sync/routes';
+import type { ServerContext, ServerOptions } from './context';
+import { registerMaintenance } from './maintenance';
 
 const ROUTE_REGISTRARS: ((app: App, context: ServerContext) => void | Promise<void>)[] = [
   registerHealthRoute,

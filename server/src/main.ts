@@ -1,12 +1,12 @@
 import { createAppleClient } from './apple/httpClient';
+import { startListening, stopListening } from './http/lifecycle';
+import { createSmtpMailer } from './mail/smtpMailer';
+import { createPurchaseVerifier } from './purchases/createPurchaseVerifier';
 import { systemClock } from './clock';
 import { createServer } from './createServer';
-import { startListening, stopListening } from './http/lifecycle';
 import { loadCatalogue } from './loadCatalogue';
-import { createSmtpMailer } from './mail/smtpMailer';
 import { openSqlStores } from './openSqlStores';
 import { CONTENT_DIRECTORY } from './paths';
-import { createPurchaseVerifier } from './purchases/createPurchaseVerifier';
 import { runEntryPoint } from './runEntryPoint';
 import { readReleaseSettings } from './settings';
 

@@ -1,8 +1,8 @@
 import { sendAppleRevocations } from './apple/revocation';
-import { MINUTE_MS } from './clock';
-import type { ServerContext } from './context';
 import type { App } from './http/app';
 import { recheckDuePurchases } from './purchases/recheck';
+import { MINUTE_MS } from './clock';
+import type { ServerContext } from './context';
 
 const MAINTENANCE_INTERVAL_MS = 10 * MINUTE_MS;
 

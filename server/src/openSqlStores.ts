@@ -12,9 +12,9 @@ import { createSqlPendingActionStore } from './pendingActions/sqlStore';
 import { createSqlPurchaseStore } from './purchases/sqlStore';
 import { createSqlRateLimitStore } from './rateLimits/sqlStore';
 import { createSqlSessionStore } from './sessions/sqlStore';
-import type { Stores } from './stores';
 import { createSqlSyncStore } from './sync/sqlStore';
 import { createSqlUserStore } from './users/sqlStore';
+import type { Stores } from './stores';
 
 /** Connects to PostgreSQL, applies pending migrations and checks `dataKeys` against the database. */
 export const openSqlStores = async (databaseUrl: string, dataKeys: DataKeys): Promise<Stores> => {

@@ -2,12 +2,11 @@ import assert from 'node:assert';
 import { createPrivateKey } from 'node:crypto';
 import { statSync } from 'node:fs';
 import path from 'node:path';
-
 import ipaddr from 'ipaddr.js';
 
 import type { AppleSettings } from './apple/httpClient';
-import type { ServerSettings } from './context';
 import { type DataKeys, KEY_BYTES } from './crypto/keys';
+import type { ServerSettings } from './context';
 import { type Environment, parseSetting, readRequiredSettings, readSettingGroup } from './environment';
 import { MEDIA_DIRECTORY } from './paths';
 

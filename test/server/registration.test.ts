@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { HOUR_MS, MINUTE_MS } from '../../server/src/clock';
+
 import { describeApi } from './support/describeApi';
 import { getWrongCode } from './support/testMailbox';
 

@@ -1,11 +1,11 @@
 import { generateKeyPairSync, type KeyObject, type KeyPairKeyObjectResult, randomUUID } from 'node:crypto';
-
-import formBody from '@fastify/formbody';
 import { fastify } from 'fastify';
 import { type JWTPayload, jwtVerify, SignJWT } from 'jose';
+import formBody from '@fastify/formbody';
 
 import type { AppleSettings } from '../../../server/src/apple/httpClient';
 import { hashToken } from '../../../server/src/crypto/tokens';
+
 import { renderConsentPage, renderFormPostPage } from './pages';
 
 type ConsentRequest = {

@@ -7,6 +7,7 @@ import { startSession } from '../../../server/src/sessions/session';
 import type { Stores } from '../../../server/src/stores';
 import type { UserRecord } from '../../../server/src/users/store';
 import { createUserRecord } from '../../../server/src/users/user';
+
 import { addCompassSamples } from './compassSamples';
 import { addCourseSamples } from './courseSamples';
 import { addGenogramSamples } from './genogramSamples';

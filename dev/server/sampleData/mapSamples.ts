@@ -2,6 +2,7 @@ import { type Dimension, getOpenAttemptId, type Question } from '@leeward/domain
 
 import { addMilliseconds, DAY_MS } from '../../../server/src/clock';
 import { buildMap } from '../../../server/src/maps/submitAttempt';
+
 import type { SampleClient, SampleContext } from './sampleContext';
 
 /** `answers` lists each dimension's answers in question order. Other statements get DEFAULT_ANSWER. */

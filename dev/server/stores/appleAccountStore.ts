@@ -1,4 +1,5 @@
 import type { AppleAccount, AppleAccountStore } from '../../../server/src/apple/store';
+
 import { deleteWhere, type MemoryDatabase } from './memoryDatabase';
 
 export const createMemoryAppleAccountStore = ({ onUserDeleted }: MemoryDatabase): AppleAccountStore => {

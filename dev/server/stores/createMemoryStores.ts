@@ -1,4 +1,5 @@
 import type { Stores } from '../../../server/src/stores';
+
 import { createMemoryAppleAccountStore } from './appleAccountStore';
 import { createMemoryCompassStore } from './compassStore';
 import { createMemoryContentStore } from './contentStore';

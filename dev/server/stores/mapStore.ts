@@ -1,6 +1,7 @@
 import type { AutopilotMap } from '@leeward/domain';
 
 import type { MapStore } from '../../../server/src/maps/store';
+
 import type { MemoryDatabase } from './memoryDatabase';
 
 export const createMemoryMapStore = ({ onUserDeleted }: MemoryDatabase): MapStore => {

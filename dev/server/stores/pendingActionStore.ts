@@ -1,4 +1,5 @@
 import type { PendingAction, PendingActionStore, Purpose } from '../../../server/src/pendingActions/store';
+
 import { deleteWhere } from './memoryDatabase';
 
 export const createMemoryPendingActionStore = (): PendingActionStore => {

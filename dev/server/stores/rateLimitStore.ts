@@ -1,4 +1,5 @@
 import type { RateLimitStore, RateLimitWindow } from '../../../server/src/rateLimits/store';
+
 import { deleteWhere } from './memoryDatabase';
 
 export const createMemoryRateLimitStore = (): RateLimitStore => {

@@ -1,4 +1,5 @@
 import type { NewSession, SessionStore } from '../../../server/src/sessions/store';
+
 import { deleteWhere, type MemoryDatabase } from './memoryDatabase';
 
 export const createMemorySessionStore = ({ users }: MemoryDatabase): SessionStore => {

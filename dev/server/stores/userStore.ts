@@ -1,4 +1,5 @@
 import type { UserStore } from '../../../server/src/users/store';
+
 import type { MemoryDatabase } from './memoryDatabase';
 
 export const createMemoryUserStore = ({ users, deleteUser }: MemoryDatabase): UserStore => {

@@ -1,4 +1,5 @@
 import type { ContentItem, ContentType } from '../content/types';
+
 import type { Dimension } from './dimensions';
 import { type Profile, type RatedAnswer, scoreDimension } from './scoring';
 import type { TechniqueReason } from './types';

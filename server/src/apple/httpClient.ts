@@ -1,5 +1,4 @@
 import type { KeyObject } from 'node:crypto';
-
 import { createRemoteJWKSet, jwtVerify, SignJWT } from 'jose';
 
 import type { AppleClient } from './client';

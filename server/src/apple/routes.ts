@@ -9,6 +9,7 @@ import type { App } from '../http/app';
 import { getPublicUrl, type RequestOrigin } from '../http/getPublicUrl';
 import { getClientNetwork } from '../rateLimits/getClientNetwork';
 import { startSession } from '../sessions/session';
+
 import { findOrCreateAppleUser, parseAppleDisplayName } from './appleUser';
 import { authorizeSchema, callbackSchema, providersSchema, signInSchema } from './routeSchemas';
 

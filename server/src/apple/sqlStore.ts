@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Sealer } from '../crypto/sealer';
 import type { Database } from '../database/connection';
+
 import { appleAccounts } from './schema';
 import type { AppleAccountStore } from './store';
 

@@ -9,6 +9,7 @@ import { parseInput } from '../http/parseInput';
 import { noContentSchema } from '../http/schemas';
 import { getClientNetwork } from '../rateLimits/getClientNetwork';
 import { signInResultSchema, startSession } from '../sessions/session';
+
 import { getPasswordFailureLimits } from './limits';
 import { verifyPassword } from './passwords';
 

@@ -9,6 +9,7 @@ import { identifierSchema, languageTagSchema, noContentSchema } from '../http/sc
 import { MAIL_TEMPLATES } from '../mail/templates';
 import { getClientNetwork } from '../rateLimits/getClientNetwork';
 import { signInResultSchema, startSession } from '../sessions/session';
+
 import { getMailLimits, getPasswordChangeFailureLimits } from './limits';
 import { assertUncommonPassword, hashPassword, verifyPassword } from './passwords';
 import { createVerificationCode, redeemVerificationCode, sendMail, UNMATCHABLE_SIGNATURE } from './verificationCodes';

@@ -10,6 +10,7 @@ import { MAIL_TEMPLATES } from '../mail/templates';
 import { getClientNetwork } from '../rateLimits/getClientNetwork';
 import { signInResultSchema, startSession } from '../sessions/session';
 import { createUserRecord } from '../users/user';
+
 import { getMailLimits } from './limits';
 import { assertUncommonPassword, hashPassword } from './passwords';
 import { createVerificationCode, redeemVerificationCode, sendMail, UNMATCHABLE_SIGNATURE } from './verificationCodes';

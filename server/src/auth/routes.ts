@@ -1,5 +1,6 @@
 import type { ServerContext } from '../context';
 import type { App } from '../http/app';
+
 import { registerLoginRoutes } from './loginRoutes';
 import { registerPasswordRoutes } from './passwordRoutes';
 import { registerRegistrationRoutes } from './registrationRoutes';

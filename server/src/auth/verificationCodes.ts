@@ -1,5 +1,4 @@
 import { randomInt, randomUUID } from 'node:crypto';
-
 import { VERIFICATION_CODE_LENGTH, VERIFICATION_CODE_TTL_MINUTES } from '@leeward/domain';
 
 import { addMilliseconds, MINUTE_MS } from '../clock';
@@ -8,6 +7,7 @@ import { ApiError } from '../http/ApiError';
 import type { MailMessage } from '../mail/mailer';
 import type { PendingPayloads } from '../pendingActions/store';
 import type { RateLimit } from '../rateLimits/rateLimiter';
+
 import { getCodeFailureLimits } from './limits';
 
 type CodePurpose = 'registration' | 'password_reset';

@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-
-import type { Locale } from '@leeward/domain';
 import { parse as parseYaml } from 'yaml';
+import type { Locale } from '@leeward/domain';
 
 export type LocalizedText = Record<Locale, string>;
 

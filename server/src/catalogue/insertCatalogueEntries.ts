@@ -1,4 +1,5 @@
 import { type Database, runTransaction, type Transaction } from '../database/connection';
+
 import { catalogueEntries } from './schema';
 
 /**

@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { authenticateRequest } from '../sessions/session';
+
 import type { StoredItem } from './store';
 
 type Item = StoredItem['item'];

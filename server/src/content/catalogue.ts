@@ -1,8 +1,8 @@
 import path from 'node:path';
-
 import { DEFAULT_LOCALE, type Dimension, type RenderedItem } from '@leeward/domain';
 
 import { type LocalizedText, readCatalogueDirectory, readCatalogueList } from '../catalogue/files';
+
 import { TRANSLATED_LOCALES } from './constraints';
 import type { CatalogueItem, CatalogueQuestion, ContentStore } from './store';
 

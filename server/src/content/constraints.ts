@@ -1,6 +1,6 @@
-import { type BreathPhase, DEFAULT_LOCALE, LOCALES } from '@leeward/domain';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { check } from 'drizzle-orm/pg-core';
+import { type BreathPhase, DEFAULT_LOCALE, LOCALES } from '@leeward/domain';
 
 import { isOneOf, matchesPattern } from '../catalogue/constraints';
 

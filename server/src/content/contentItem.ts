@@ -14,6 +14,7 @@ import { Type } from '@sinclair/typebox';
 
 import { createEnumSchema, createNullableSchema, dateTimeSchema } from '../http/schemas';
 import type { MediaUrls } from '../media/mediaUrls';
+
 import type { StoredItem, StoredItemWithTimeline } from './store';
 
 export const contentItemSchema = Type.Object({

@@ -7,6 +7,7 @@ import { ApiError } from '../http/ApiError';
 import type { App } from '../http/app';
 import { createEnumSchema, identifierSchema, localeQuerySchema } from '../http/schemas';
 import { createMediaUrls } from '../media/mediaUrls';
+
 import { authorizeItemAccess, isPublicItem, OPTIONAL_SESSION } from './access';
 import { contentItemSchema, timelineSchema, toContentItem, toTimeline } from './contentItem';
 

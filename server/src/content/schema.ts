@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, integer, jsonb, primaryKey, text } from 'drizzle-orm/pg-core';
 import {
   CONTENT_TYPES,
   type Dimension,
@@ -8,12 +10,11 @@ import {
   type Timeline,
   TRIGGERS
 } from '@leeward/domain';
-import { sql } from 'drizzle-orm';
-import { boolean, check, integer, jsonb, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { isNotBlank, isOneOf, isSlug, isSubsetOf } from '../catalogue/constraints';
 import { contentSchema } from '../catalogue/schema';
 import { timestampColumn } from '../database/columns';
+
 import { checkCoverKey, checkMediaKey, checkTimeline, checkTranslationLocale } from './constraints';
 
 export const items = contentSchema.table(

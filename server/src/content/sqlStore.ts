@@ -1,8 +1,9 @@
-import type { Locale } from '@leeward/domain';
 import { and, eq, getTableColumns, lte, not, or, sql } from 'drizzle-orm';
+import type { Locale } from '@leeward/domain';
 
 import { insertCatalogueEntries } from '../catalogue/insertCatalogueEntries';
 import type { Database } from '../database/connection';
+
 import { items, itemTranslations, questions, questionTranslations } from './schema';
 import type { ContentStore } from './store';
 

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { type Database, runTransaction } from '../database/connection';
 import { StartupError } from '../StartupError';
+
 import { type DataKeys, getKeyId } from './keys';
 import { dataKeyIds } from './schema';
 

@@ -1,6 +1,7 @@
 import { ne, sql } from 'drizzle-orm';
 
 import { type Database, runTransaction } from '../database/connection';
+
 import { type DataKeys, getKeyId } from './keys';
 import { dataKeyIds } from './schema';
 import { createSealer, createSealHeader } from './sealer';

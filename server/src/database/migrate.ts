@@ -3,6 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import { StartupError } from '../StartupError';
+
 import type { Database } from './connection';
 import { getDriverError } from './errors';
 

@@ -1,4 +1,5 @@
 import type { Sealer } from '../crypto/sealer';
+
 import type { Database } from './connection';
 
 /** The dependencies of a SQL store. */

@@ -1,4 +1,3 @@
-import type { Static, TSchema } from '@sinclair/typebox';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -7,6 +6,7 @@ import type {
   RawRequestDefaultExpression,
   RawServerDefault
 } from 'fastify';
+import type { Static, TSchema } from '@sinclair/typebox';
 
 // Fastify's own provider package would resolve the older TypeBox that npm hoists for Jest.
 export interface TypeBoxTypeProvider extends FastifyTypeProvider {

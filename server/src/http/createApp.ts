@@ -1,6 +1,6 @@
-import cors from '@fastify/cors';
 import { fastify, LogController } from 'fastify';
 import helmet from 'helmet';
+import cors from '@fastify/cors';
 
 import { ApiError } from './ApiError';
 import type { App, TypeBoxTypeProvider } from './app';

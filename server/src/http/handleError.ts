@@ -1,8 +1,8 @@
 import { STATUS_CODES } from 'node:http';
-
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isDatabaseUnavailableError, isMissingUserError } from '../database/errors';
+
 import { ApiError } from './ApiError';
 
 const CLIENT_ERROR_CODES: Record<number, string> = {

@@ -1,6 +1,7 @@
 import { Type } from '@sinclair/typebox';
 
 import type { ServerContext } from '../context';
+
 import type { App } from './app';
 
 export const registerHealthRoute = (app: App, { stores }: ServerContext): void => {

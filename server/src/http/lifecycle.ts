@@ -1,5 +1,8 @@
 import { StartupError } from '../StartupError';
+
 import type { App } from './app';
+
+const IDLE_CHECK_INTERVAL_MS = 50;
 
 export const startListening = async (app: App, host: string, port: number): Promise<void> => {
   await app.ready();
@@ -10,7 +13,10 @@ export const startListening = async (app: App, host: string, port: number): Prom
 
 /** Lets requests in progress finish for up to `timeoutMs`. A paused media stream would otherwise block forever. */
 export const stopListening = async (app: App, timeoutMs: number): Promise<void> => {
-  const timer = setTimeout(() => app.server.closeAllConnections(), timeoutMs);
+  // A keep-alive connection that was busy when closing began would stay open after its response.
+  const idleTimer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const deadlineTimer = setTimeout(() => app.server.closeAllConnections(), timeoutMs);
   await app.close();
-  clearTimeout(timer);
+  clearInterval(idleTimer);
+  clearTimeout(deadlineTimer);
 };

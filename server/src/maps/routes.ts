@@ -4,6 +4,7 @@ import { Type } from '@sinclair/typebox';
 import type { ServerContext } from '../context';
 import type { App } from '../http/app';
 import { createEnumSchema, dateTimeSchema, identifierSchema } from '../http/schemas';
+
 import { submitAttempt } from './submitAttempt';
 
 export const patternScoresSchema = Type.Object({

@@ -1,9 +1,10 @@
-import type { AutopilotMap } from '@leeward/domain';
 import { desc, eq } from 'drizzle-orm';
+import type { AutopilotMap } from '@leeward/domain';
 
 import type { Sealer } from '../crypto/sealer';
 import { type Database, runTransaction } from '../database/connection';
 import { users } from '../users/schema';
+
 import { maps } from './schema';
 import type { MapStore } from './store';
 

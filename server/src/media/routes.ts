@@ -1,4 +1,3 @@
-import fastifyStatic from '@fastify/static';
 import { Type } from '@sinclair/typebox';
 
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../clock';
@@ -7,7 +6,9 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import type { App } from '../http/app';
 import { dateTimeSchema, identifierSchema } from '../http/schemas';
+
 import { createMediaUrls, verifyCoverSignature, verifyFileSignature } from './mediaUrls';
+import { sendFile } from './sendFile';
 
 // Longer than any item and the longest sleep timer.
 const FILE_URL_TTL_MS = 2 * HOUR_MS;
@@ -43,10 +44,9 @@ const getCoverSchema = {
 
 const createSignatureError = () => new ApiError(403, 'invalid_signature', 'signature does not match the URL.');
 
-export const registerMediaRoutes = async (app: App, context: ServerContext): Promise<void> => {
-  const { stores, signer, clock } = context;
+export const registerMediaRoutes = (app: App, context: ServerContext): void => {
+  const { stores, signer, clock, mediaDirectory } = context;
   const config = { isPublic: true };
-  await app.register(fastifyStatic, { root: context.mediaDirectory, serve: false, index: false });
 
   app.get('/media/:key', { config, schema: getMediaUrlSchema }, async (request) => {
     const { key } = request.params;
@@ -63,12 +63,11 @@ export const registerMediaRoutes = async (app: App, context: ServerContext): Pro
     const remainingMs = Number(query.expires) - clock.now().getTime();
     if (remainingMs <= 0) throw new ApiError(403, 'url_expired', 'The signed URL has expired.');
 
-    reply.header('cache-control', `private, max-age=${Math.floor(remainingMs / 1000)}`);
-    return reply.sendFile(params.key, { cacheControl: false });
+    return sendFile(reply, mediaDirectory, params.key, `private, max-age=${Math.floor(remainingMs / 1000)}`);
   });
 
   app.get('/covers/:key', { config, schema: getCoverSchema }, async ({ params, query }, reply) => {
     if (!verifyCoverSignature(signer, params.key, query.signature)) throw createSignatureError();
-    return reply.sendFile(params.key, { maxAge: COVER_MAX_AGE_MS });
+    return sendFile(reply, mediaDirectory, params.key, `public, max-age=${COVER_MAX_AGE_MS / 1000}`);
   });
 };

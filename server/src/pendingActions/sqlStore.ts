@@ -2,6 +2,7 @@ import { and, eq, gt, lt, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Sealer } from '../crypto/sealer';
 import type { Database } from '../database/connection';
+
 import { pendingActions } from './schema';
 import type { PendingAction, PendingActionStore, PendingPayloads, Purpose } from './store';
 

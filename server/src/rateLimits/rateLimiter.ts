@@ -1,6 +1,7 @@
 import { addMilliseconds, type Clock } from '../clock';
 import type { Signer } from '../crypto/signer';
 import { ApiError } from '../http/ApiError';
+
 import type { RateLimitStore } from './store';
 
 /** At most `maximum` events of `subject` (a user id, an e-mail address, a network) in a fixed window. */

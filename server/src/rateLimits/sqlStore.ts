@@ -1,6 +1,7 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
+
 import { rateLimits } from './schema';
 import type { RateLimitStore } from './store';
 

@@ -1,6 +1,6 @@
+import type { FastifyRequest } from 'fastify';
 import type { SignInResult, User } from '@leeward/domain';
 import { Type } from '@sinclair/typebox';
-import type { FastifyRequest } from 'fastify';
 
 import { addMilliseconds, DAY_MS } from '../clock';
 import type { ServerContext } from '../context';

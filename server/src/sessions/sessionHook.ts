@@ -1,5 +1,6 @@
 import type { ServerContext } from '../context';
 import type { App } from '../http/app';
+
 import { authenticateRequest, type Session } from './session';
 
 declare module 'fastify' {

@@ -2,6 +2,7 @@ import { and, eq, isNotNull, lte, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
 import { users } from '../users/schema';
+
 import { sessions } from './schema';
 import type { SessionStore } from './store';
 

@@ -1,5 +1,5 @@
-import type { Locale } from '@leeward/domain';
 import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Locale } from '@leeward/domain';
 
 import { timestampColumn } from '../database/columns';
 

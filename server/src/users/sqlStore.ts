@@ -1,6 +1,7 @@
 import { eq, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
+
 import { users } from './schema';
 import type { UserStore } from './store';
 

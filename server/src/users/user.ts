@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-
 import { LOCALES, type User } from '@leeward/domain';
 import { Type } from '@sinclair/typebox';
 
 import { createEnumSchema, createNullableSchema, dateTimeSchema } from '../http/schemas';
+
 import type { UserRecord } from './store';
 
 export type NewUser = Pick<UserRecord, 'email' | 'displayName' | 'locale' | 'passwordHash'>;

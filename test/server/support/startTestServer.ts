@@ -14,6 +14,7 @@ import { openSqlStores } from '../../../server/src/openSqlStores';
 import { CONTENT_DIRECTORY } from '../../../server/src/paths';
 import { startSession } from '../../../server/src/sessions/session';
 import { createUserRecord } from '../../../server/src/users/user';
+
 import { type RequestOptions, sendRequest } from './sendRequest';
 import { createTestClock } from './testClock';
 import { createTestDatabase } from './testDatabase';

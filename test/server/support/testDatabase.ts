@@ -1,5 +1,4 @@
 import { hash, randomUUID } from 'node:crypto';
-
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import type { Client } from 'pg';
 
@@ -31,7 +30,10 @@ const ensureTemplate = async (admin: Client, serverUrl: string) => {
   return templateName;
 };
 
-/** Creates a throw-away database on the server at DATABASE_URL, or on the local one. It is migrated unless `isEmpty`. */
+/**
+ * Creates a throw-away database on the server at DATABASE_URL, or on the local one. It is migrated and skips waiting for
+ * the disk, unless `isEmpty` asks for one as an operator would create it.
+ */
 export const createTestDatabase = async ({ isEmpty = false } = {}): Promise<TestDatabase> => {
   const { databaseUrl: serverUrl } = await locateDatabase();
   const databaseName = createDatabaseName();
@@ -39,6 +41,7 @@ export const createTestDatabase = async ({ isEmpty = false } = {}): Promise<Test
   await runWithAdminClient(serverUrl, async (admin) => {
     const templateName = isEmpty ? 'template0' : await ensureTemplate(admin, serverUrl);
     await admin.query(`create database ${databaseName} template ${templateName}`);
+    if (!isEmpty) await admin.query(`alter database ${databaseName} set synchronous_commit = off`);
   });
 
   return {

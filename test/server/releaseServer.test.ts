@@ -1,0 +1,194 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { extractCode } from '../../dev/server/extractCode';
+import { startMailSink } from '../../dev/server/mailSink';
+import { runWithClient } from '../../dev/server/postgres';
+
+import { startDatabaseProxy } from './support/databaseProxy';
+import { createJournalChange } from './support/populateAccount';
+import { buildReleaseServer, runAdminCommand, startReleaseServer } from './support/serverProcess';
+import { createSyncClient } from './support/syncClient';
+import { createTestDatabase, queryDatabase } from './support/testDatabase';
+
+const WAIT_TIMEOUT_MS = 30_000;
+
+let database;
+let databaseProxy;
+let mailSink;
+let latestMail;
+let instances = [];
+
+const startInstance = (settings = {}) =>
+  startReleaseServer({ DATABASE_URL: databaseProxy.url, SMTP_URL: mailSink.smtpUrl, ...settings });
+
+const waitUntil = async (isDone) => {
+  const deadline = Date.now() + WAIT_TIMEOUT_MS;
+  while (!(await isDone())) {
+    if (Date.now() > deadline) throw new Error(`The condition was not met within ${WAIT_TIMEOUT_MS} ms.`);
+    await sleep(5);
+  }
+};
+
+/** Registers on one instance and verifies on the other. */
+const registerAccount = async () => {
+  const fields = { email: `${randomUUID()}@example.com`, password: 'tide tables at dawn', displayName: 'Maya' };
+  const { body } = await instances[0].request('POST', '/auth/register', { body: fields });
+  return (await instances[1].request('POST', '/auth/verify', { body: { ...body, code: extractCode(latestMail) } }))
+    .body;
+};
+
+/** Writes to both instances while `injectFault` runs, and reports which acknowledged entries were not stored. */
+const writeDuringFault = async (injectFault) => {
+  const account = await registerAccount();
+  const acknowledgedIds = [[], []];
+  const statuses = new Set();
+  let isWriting = true;
+
+  const runWriter = async (instanceIndex, batchSize) => {
+    let cursor = null;
+    while (isWriting) {
+      const changes = Array.from({ length: batchSize }, () => createJournalChange(randomUUID(), 'An entry'));
+      const response = await instances[instanceIndex]
+        .request('POST', '/sync', { token: account.token, body: { cursor, changes } })
+        .catch(() => ({ status: 'unreachable' }));
+      statuses.add(response.status);
+      if (response.status === 200) {
+        acknowledgedIds[instanceIndex].push(...changes.map(({ id }) => id));
+        cursor = response.body.cursor;
+      } else {
+        await sleep(5);
+      }
+    }
+  };
+
+  const waitForWrites = () => {
+    const initialCounts = acknowledgedIds.map((ids) => ids.length);
+    return waitUntil(() => acknowledgedIds.every((ids, index) => ids.length > initialCounts[index] + 10));
+  };
+
+  // One change is written with a single statement, and several with a transaction.
+  const writers = [0, 1].flatMap((instanceIndex) =>
+    [1, 1, 3, 3].map((batchSize) => runWriter(instanceIndex, batchSize))
+  );
+  try {
+    await waitForWrites();
+    await injectFault(waitForWrites);
+    await waitForWrites();
+  } finally {
+    isWriting = false;
+    await Promise.all(writers);
+  }
+
+  const { records } = await (await createSyncClient(instances[0], account)).pullAll();
+  const storedIds = new Set(records.map(({ id }) => id));
+  return { lostIds: acknowledgedIds.flat().filter((id) => !storedIds.has(id)), statuses: [...statuses].sort() };
+};
+
+beforeAll(async () => {
+  buildReleaseServer();
+  database = await createTestDatabase({ isEmpty: true });
+  databaseProxy = await startDatabaseProxy(database.url);
+  mailSink = await startMailSink((message) => {
+    latestMail = message;
+  });
+  instances = await Promise.all([startInstance(), startInstance()]);
+});
+
+afterEach(() => databaseProxy.reconnect());
+
+afterAll(async () => {
+  await Promise.all(instances.map((instance) => instance.stop('SIGKILL')));
+  await mailSink.stop();
+  await databaseProxy.stop();
+  await database.drop();
+});
+
+describe('startup', () => {
+  test('two instances that start together on an empty database load the catalogue once, and no account', async () => {
+    const statement =
+      'select (select count(*) from content.questions) as questions, (select count(*) from users) as users';
+    expect(await queryDatabase(database.url, statement)).toEqual([{ questions: '30', users: '0' }]);
+  });
+
+  test('a missing setting is named', async () => {
+    await expect(startInstance({ MAIL_FROM: '' })).rejects.toThrow(
+      /^Exit code 1: Missing required settings: MAIL_FROM\.\n$/
+    );
+  });
+
+  test('an unreachable database is reported in one sentence', async () => {
+    databaseProxy.disconnect();
+    await expect(startInstance()).rejects.toThrow(/^Exit code 1: Cannot connect to PostgreSQL .* DATABASE_URL\.\n$/);
+  });
+});
+
+describe('two instances', () => {
+  test('share one rate limit', async () => {
+    const statuses = [];
+    for (let index = 0; index < 6; index += 1) {
+      const body = { email: 'limited@example.com' };
+      statuses.push((await instances[index % 2].request('POST', '/auth/reset', { body })).status);
+    }
+    expect(statuses).toEqual([202, 202, 202, 202, 202, 429]);
+  });
+
+  test('ignore X-Forwarded-For without TRUSTED_PROXIES', async () => {
+    const body = { email: 'forwarded@example.com' };
+    const requests = [1, 2, 3, 4, 5, 6].map((host) =>
+      instances[0].request('POST', '/auth/reset', { body, ip: `203.0.113.${host}` })
+    );
+    expect((await Promise.all(requests)).map(({ status }) => status)).toContain(429);
+  });
+
+  test('lose no acknowledged write when one is killed', async () => {
+    const result = await writeDuringFault(async () => {
+      await instances[0].stop('SIGKILL');
+      instances[0] = await startInstance();
+    });
+    expect(result).toEqual({ lostIds: [], statuses: [200, 'unreachable'] });
+  });
+
+  test('answer 503 while the database is cut off, recover and lose no acknowledged write', async () => {
+    const result = await writeDuringFault(async (waitForWrites) => {
+      // More outages than pooled connections, so that leaking one per outage would exhaust the pool.
+      for (let outageCount = 0; outageCount < 12; outageCount += 1) {
+        databaseProxy.disconnect();
+        await waitUntil(async () => (await instances[0].request('GET', '/health')).status === 503);
+        databaseProxy.reconnect();
+        await waitForWrites();
+      }
+    });
+    expect(result).toEqual({ lostIds: [], statuses: [200, 503] });
+  });
+});
+
+test('the after-restore command starts a new sync epoch', async () => {
+  const { sendChanges } = await createSyncClient(instances[0], await registerAccount());
+  const { epoch } = await sendChanges([]);
+  runAdminCommand('after-restore', { DATABASE_URL: database.url });
+  expect((await sendChanges([])).epoch).not.toBe(epoch);
+});
+
+test('SIGTERM lets a request in progress finish, then exits with code 0', async () => {
+  const { token } = await registerAccount();
+  const instance = await startInstance();
+
+  await runWithClient(database.url, async (client) => {
+    await client.query('begin; lock table users in exclusive mode');
+    const response = instance.request('PATCH', '/me', { token, body: { displayName: 'Changed' } });
+    const blockedQuery = "select from pg_locks where relation = 'users'::regclass and not granted";
+    await waitUntil(async () => (await client.query(blockedQuery)).rowCount > 0);
+
+    const exitCode = instance.stop('SIGTERM');
+    await waitUntil(() =>
+      instance.request('GET', '/health').then(
+        () => false,
+        () => true
+      )
+    );
+    await client.query('commit');
+
+    expect([(await response).status, await exitCode]).toEqual([200, 0]);
+  });
+});

@@ -1,0 +1,79 @@
+import { execFileSync } from 'node:child_process';
+
+import { DEV_SETTINGS } from '../../dev/server/devSettings';
+import { resealDatabase } from '../../server/src/crypto/resealDatabase';
+import { connectDatabase } from '../../server/src/database/connection';
+import { openSqlStores } from '../../server/src/openSqlStores';
+
+import { setUpTestServer } from './support/describeApi';
+import { setUpFixtureContent } from './support/fixtureContent';
+import { createPopulatedAccount, fetchUserData, PRIVATE_TEXT } from './support/populateAccount';
+import { startTestServer } from './support/startTestServer';
+import { createTestDatabase } from './support/testDatabase';
+
+const [ORIGINAL_KEY] = DEV_SETTINGS.dataKeys;
+const NEW_KEY = Buffer.alloc(32, 7);
+
+const cleanupSteps = [];
+afterEach(async () => {
+  for (const runCleanup of cleanupSteps.splice(0).reverse()) await runCleanup();
+});
+
+const restoreDump = async (dump) => {
+  const database = await createTestDatabase({ isEmpty: true });
+  cleanupSteps.push(database.drop);
+  execFileSync('psql', ['--no-psqlrc', '--single-transaction', '--set=ON_ERROR_STOP=1', '--file=-', database.url], {
+    input: dump
+  });
+  return database.url;
+};
+
+const startServer = async (databaseUrl, dataKeys) => {
+  const server = await startTestServer({ databaseUrl, dataKeys, contentDirectory: null });
+  cleanupSteps.push(server.stop);
+  return server;
+};
+
+describe('a database dump', () => {
+  const originalServer = setUpTestServer(setUpFixtureContent());
+  let account;
+  let userData;
+  let dump;
+
+  beforeAll(async () => {
+    account = await createPopulatedAccount(originalServer);
+    userData = await fetchUserData(originalServer, account.token);
+    dump = execFileSync('pg_dump', [originalServer.databaseUrl], { encoding: 'utf8' });
+  });
+
+  test('holds no readable record, map or credential', () => {
+    const refreshTokens = originalServer.appleIssuer.activeRefreshTokens.keys();
+    const secrets = [PRIVATE_TEXT, 'dominantPattern', account.password, account.token, ...refreshTokens];
+    const encodedSecrets = secrets.flatMap((secret) => [secret, Buffer.from(secret).toString('hex')]);
+
+    expect(dump).toContain(account.user.id);
+    expect(encodedSecrets.filter((secret) => dump.includes(secret))).toEqual([]);
+  });
+
+  test('restores everything with its key', async () => {
+    const server = await startServer(await restoreDump(dump), [ORIGINAL_KEY]);
+    expect(await fetchUserData(server, account.token)).toEqual(userData);
+  });
+
+  test('is refused with another key', async () => {
+    await expect(openSqlStores(await restoreDump(dump), [NEW_KEY])).rejects.toThrow('sealed with another key');
+  });
+
+  test('is readable with its key as a previous key', async () => {
+    const server = await startServer(await restoreDump(dump), [NEW_KEY, ORIGINAL_KEY]);
+    expect(await fetchUserData(server, account.token)).toEqual(userData);
+  });
+
+  test('needs only the new key after resealing', async () => {
+    const databaseUrl = await restoreDump(dump);
+    const database = connectDatabase(databaseUrl);
+    await resealDatabase(database, [NEW_KEY, ORIGINAL_KEY]).finally(() => database.$client.end());
+
+    expect(await fetchUserData(await startServer(databaseUrl, [NEW_KEY]), account.token)).toEqual(userData);
+  });
+});
