@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { requireSyncEngine } from '@/stores/syncEngine';
+import { getSyncEngine, requireSyncEngine } from '@/stores/syncEngine';
 import type { SyncEngine } from '@/sync/createSyncEngine';
 
 import { useEngineLoad, useSyncEngine } from './useSyncEngine';
@@ -19,7 +19,7 @@ export const useDraft = <Value>(key: string) => {
   useEngineLoad(isCurrent, loadDraft);
 
   const saveDraft = useCallback(async (value: Value) => requireSyncEngine().drafts.saveDraft(key, value), [key]);
-  const clearDraft = useCallback(async () => requireSyncEngine().drafts.clearDraft(key), [key]);
+  const clearDraft = useCallback(async () => getSyncEngine()?.drafts.clearDraft(key), [key]);
 
   return {
     draft: isCurrent ? loadedDraft.value : undefined,

@@ -7,27 +7,24 @@ const FORMAT_VERSION = 1;
 export const createStorageKeys = (userId: string) => {
   const userPrefix = `user:${userId}:`;
   const recordPrefix = `${userPrefix}record:`;
-  const markerPrefix = `${userPrefix}pending:`;
   return {
     userPrefix,
     recordPrefix,
-    markerPrefix,
     syncState: `${userPrefix}syncState`,
+    pendingIndex: `${userPrefix}pendingIndex`,
     latestJournalEntry: `${userPrefix}latestJournalEntry`,
     getRecordKey: (reference: RecordReference) => recordPrefix + getRecordKey(reference),
-    getMarkerKey: (reference: RecordReference) => markerPrefix + getRecordKey(reference),
+    // A kind has no colon, but an id can.
+    parseRecordKey: (key: string): RecordReference => {
+      const separatorIndex = key.indexOf(':', recordPrefix.length);
+      return { kind: key.slice(recordPrefix.length, separatorIndex) as RecordKind, id: key.slice(separatorIndex + 1) };
+    },
     getDraftKey: (name: string) => `${userPrefix}draft:${name}`,
     getQuarantineKey: (uniqueName: string) => `${userPrefix}quarantine:${uniqueName}`
   };
 };
 
 export type StorageKeys = ReturnType<typeof createStorageKeys>;
-
-/** Inverse of getRecordKey and getMarkerKey. A kind has no colon, but an id can. */
-export const parseReference = (key: string, prefix: string): RecordReference => {
-  const separatorIndex = key.indexOf(':', prefix.length);
-  return { kind: key.slice(prefix.length, separatorIndex) as RecordKind, id: key.slice(separatorIndex + 1) };
-};
 
 export const serializeValue = (value: unknown): string => JSON.stringify({ formatVersion: FORMAT_VERSION, value });
 

@@ -1,7 +1,7 @@
 import type { KeyValueStorage, StorageCoordinator } from '@/services/storage/types';
 import type { RecordKind, RecordReference } from '@leeward/domain';
 
-import { parseReference, type StorageKeys } from './deviceFormat';
+import type { StorageKeys } from './deviceFormat';
 import { createLatestEntryIndex } from './latestEntryIndex';
 import { createRecordCache } from './recordCache';
 import { createRecordStorage, type RecordStorage } from './recordStorage';
@@ -68,9 +68,7 @@ export const createRecordRepository = ({ keys, storage, coordinator, createId, o
   const reloadKeys = (changedKeys: string[]) =>
     runExclusive(async () => {
       const recordKeys = changedKeys.filter((key) => key.startsWith(keys.recordPrefix));
-      await updateCache(
-        await recordStorage.readRecords(recordKeys.map((key) => parseReference(key, keys.recordPrefix)))
-      );
+      await updateCache(await recordStorage.readRecords(recordKeys.map(keys.parseRecordKey)));
       if (changedKeys.includes(keys.syncState)) await refreshLastSyncedAt();
     });
 

@@ -1,20 +1,22 @@
 import type { KeyValueStorage } from '@/services/storage/types';
 import type { RecordKind, RecordReference } from '@leeward/domain';
 
-import { createEmptyRecord, deserializeValue, parseReference, serializeValue, type StorageKeys } from './deviceFormat';
+import { createEmptyRecord, deserializeValue, serializeValue, type StorageKeys } from './deviceFormat';
 import { isEmptyRecord, isPendingRecord } from './deviceRecord';
+import { createPendingIndex } from './pendingIndex';
 import type { DeviceRecord, SyncState } from './types';
 
 export const INITIAL_SYNC_STATE: SyncState = { cursor: null, epoch: null, clockOffsetMs: 0, lastSyncedAt: null };
 
 /** Reads and writes one user's records. The caller holds the storage lock. */
 export const createRecordStorage = (storage: KeyValueStorage, keys: StorageKeys, createId: () => string) => {
+  const pendingIndex = createPendingIndex(storage, keys);
   const corruptKeys = new Set<string>();
 
   const deserializeRecord = (key: string, serialized: string | null): DeviceRecord => {
     const record = deserializeValue<DeviceRecord>(serialized);
     if (!record && serialized !== null) corruptKeys.add(key);
-    return record ?? createEmptyRecord(parseReference(key, keys.recordPrefix));
+    return record ?? createEmptyRecord(keys.parseRecordKey(key));
   };
 
   const readSyncState = async () => deserializeValue<SyncState>(await storage.getItem(keys.syncState));
@@ -54,25 +56,24 @@ export const createRecordStorage = (storage: KeyValueStorage, keys: StorageKeys,
   };
 
   const readPendingRecords = async (): Promise<DeviceRecord[]> => {
-    const markerKeys = await storage.listKeys(keys.markerPrefix);
-    return readRecords(markerKeys.map((key) => parseReference(key, keys.markerPrefix)));
+    const references = await pendingIndex.readReferences();
+    const records = (await (references ? readRecords(references) : readAllRecords())).filter(isPendingRecord);
+    // The index is rebuilt on the next read, so a full storage must not fail this one.
+    if (records.length !== references?.length) await pendingIndex.writeReferences(records).catch(() => undefined);
+    return records;
   };
 
-  // Markers are an index that spares the launch a full scan. Each is written before its record and removed after it,
-  // so an interrupted write can leave a surplus marker but never an unmarked pending record.
+  // The index grows before the write and shrinks after it, so a kill never leaves a pending record unindexed.
   const writeRecords = async (records: DeviceRecord[]) => {
-    await quarantineCorruptValues();
-    const markers = records.filter(isPendingRecord).map((record) => [keys.getMarkerKey(record), '1'] as const);
     const entries = records
       .filter((record) => !isEmptyRecord(record))
       .map((record) => [keys.getRecordKey(record), serializeValue(record)] as const);
-    const obsoleteKeys = [
-      ...records.filter(isEmptyRecord).map(keys.getRecordKey),
-      ...records.filter((record) => !isPendingRecord(record)).map(keys.getMarkerKey)
-    ];
-    if (markers.length > 0) await storage.setItems(markers);
+    const emptyKeys = records.filter(isEmptyRecord).map(keys.getRecordKey);
+    await quarantineCorruptValues();
+    await pendingIndex.addReferences(records.filter(isPendingRecord));
     if (entries.length > 0) await storage.setItems(entries);
-    if (obsoleteKeys.length > 0) await storage.removeItems(obsoleteKeys);
+    if (emptyKeys.length > 0) await storage.removeItems(emptyKeys);
+    await pendingIndex.removeReferences(records.filter((record) => !isPendingRecord(record)));
   };
 
   return {

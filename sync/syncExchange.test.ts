@@ -56,6 +56,22 @@ it('keeps an edit that is made while the previous one is in flight', async () =>
   expect(await world.listServerRecords()).toMatchObject([{ data: { situation: 'Second' } }]);
 });
 
+it('fails, and keeps the change queued, if the response omits it', async () => {
+  await saveEntries(['a']);
+  device.sendRequest = ({ cursor }) => world.handleRequest({ cursor, changes: [] });
+  await device.syncNow();
+  expect(device.engine.scheduler.getPhase()).toBe('failed');
+  expect((await device.readRecord('journalEntry', 'a')).isUnsent).toBe(true);
+});
+
+it('sends a queue that is too long for the pending index after a launch', async () => {
+  await device.syncNow();
+  await saveEntries(createIds(1001));
+  device.relaunch();
+  await device.syncNow();
+  expect(await world.listServerRecords()).toHaveLength(1001);
+});
+
 it('stores nothing from a response that arrives after a sign-out', async () => {
   await saveEntries(['a']);
   runWhileInFlight(() => {

@@ -45,6 +45,10 @@ const storeResponseRecords = async (storage: RecordStorage, { request, response 
   const refusals = new Map(response.refused.map((refusal) => [getRecordKey(refusal), refusal]));
   const syncedRecords = new Map(response.changes.map((record) => [getRecordKey(record), record]));
   const refusedChanges = request.changes.filter((change) => !syncedRecords.has(getRecordKey(change)));
+  // Otherwise the change would be sent again at once, without end.
+  if (!refusedChanges.every((change) => refusals.has(getRecordKey(change)))) {
+    throw new Error('The sync response neither accepts nor refuses a change of the request.');
+  }
 
   const updateRecord = (record: DeviceRecord): DeviceRecord => {
     const key = getRecordKey(record);

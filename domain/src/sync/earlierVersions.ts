@@ -3,7 +3,7 @@ import type { EarlierVersion, RecordChange } from './protocol';
 import type { RecordData } from './recordKinds';
 
 export const MAX_EARLIER_VERSION_COUNT = 50;
-// Keeps a record with its unsent change under 1 MB, both on the device and in a request.
+// Keeps a record with its versions within one request, and within the 2 MB that Android can read from one key.
 const MAX_EARLIER_VERSIONS_BYTES = 200_000;
 
 type VersionEdits = Pick<RecordChange, 'addedVersions' | 'removedVersionIds'>;

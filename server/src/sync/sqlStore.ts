@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { type ServerRecord, toSyncedRecord } from '@leeward/domain';
 
 import { type Database, runTransaction, type Transaction } from '../database/connection';
@@ -22,14 +22,19 @@ const raiseCounter = async (executor: Database | Transaction, userId: string, in
 };
 
 const selectSealedRecords = (transaction: Transaction, userId: string, { references, kinds }: RecordSelection) => {
-  const selectRecords = () => transaction.select({ sealedRecord: records.sealedRecord }).from(records);
-  const isReferenced = sql`(${records.kind}, ${records.id}) in (select * from unnest(
-    ${sql.param(references.map(({ kind }) => kind))}::text[], ${sql.param(references.map(({ id }) => id))}::text[]))`;
-  const isOwned = eq(records.userId, userId);
-  // A union, because with OR PostgreSQL would scan all of the user's records.
-  return selectRecords()
-    .where(and(isOwned, isReferenced))
-    .unionAll(selectRecords().where(and(isOwned, inArray(records.kind, kinds), eq(records.isDeleted, false))));
+  const selectRecords = (...conditions: SQL[]) =>
+    transaction
+      .select({ sealedRecord: records.sealedRecord })
+      .from(records)
+      .where(and(eq(records.userId, userId), ...conditions));
+  const referencedKinds = sql.param(references.map(({ kind }) => kind));
+  const referencedIds = sql.param(references.map(({ id }) => id));
+  // A correlated subquery is always one primary key lookup per reference. A join can scan all of the user's records.
+  const referencedRecord = selectRecords(eq(records.kind, sql`reference.kind`), eq(records.id, sql`reference.id`));
+  return transaction
+    .select({ sealedRecord: sql<Buffer | null>`${referencedRecord}` })
+    .from(sql`unnest(${referencedKinds}::text[], ${referencedIds}::text[]) as reference(kind, id)`)
+    .unionAll(selectRecords(inArray(records.kind, kinds), eq(records.isDeleted, false)));
 };
 
 export const createSqlSyncStore = ({ database, sealer }: SqlContext): SyncStore => {
