@@ -5,6 +5,11 @@ const { COLORS } = require('./constants/tokens.ts');
 
 const resolveImage = (name) => path.join(__dirname, 'assets/images', `${name}.png`);
 
+const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+// Firebase's config plugins throw without these files.
+const hasFirebase = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
+const FIREBASE_PLUGINS = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+
 module.exports = {
   name: 'Leeward',
   slug: 'leeward',
@@ -14,18 +19,26 @@ module.exports = {
   userInterfaceStyle: 'dark',
   backgroundColor: COLORS.night,
   icon: resolveImage('icon'),
-  ios: { bundleIdentifier: 'app.leeward', supportsTablet: true },
+  ios: { bundleIdentifier: 'app.leeward', supportsTablet: true, googleServicesFile: GOOGLE_SERVICES_PLIST },
   android: {
     package: 'app.leeward',
+    googleServicesFile: GOOGLE_SERVICES_JSON,
     allowBackup: false,
+    // expo-screen-capture declares these to detect screenshots, which the app does not do.
+    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES', 'android.permission.READ_EXTERNAL_STORAGE'],
     adaptiveIcon: { foregroundImage: resolveImage('adaptive-icon'), backgroundColor: COLORS.night }
   },
   web: { output: 'single', favicon: resolveImage('favicon'), themeColor: COLORS.night },
+  extra: { hasFirebase },
   plugins: [
     ['expo-splash-screen', { image: resolveImage('splash'), imageWidth: 160, backgroundColor: COLORS.night }],
     ['expo-video', { supportsBackgroundPlayback: true }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     'expo-secure-store',
+    ['expo-local-authentication', { faceIDPermission: 'Leeward uses Face ID to unlock your private writing.' }],
+    // React Native Firebase resolves its iOS SDK with Swift Package Manager, which requires dynamic frameworks.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
     path.join(__dirname, 'tools/build/withAsyncStorageSize.js')
   ]
 };

@@ -21,3 +21,10 @@ export const requestPasswordResetCode = (body: { email: string; locale: Locale }
 
 export const confirmPasswordReset = (body: CodeSubmission & { password: string }) =>
   requestSession('/auth/reset/confirm', body);
+
+export const fetchSignInProviders = async () => (await apiClient.get<{ apple: boolean }>('/auth/providers')).data;
+
+export const getAppleAuthorizationUrl = () => apiClient.getUri({ url: '/auth/apple/authorize' });
+
+export const signInWithApple = (body: { code: string; codeVerifier: string; locale: Locale }) =>
+  requestSession('/auth/apple', body);

@@ -1,10 +1,12 @@
 import { useEffect, useMemo } from 'react';
 import { NAVIGATION_THEME } from '@/constants/themes';
 import { useEntitlementLifecycle } from '@/hooks/useEntitlement';
+import { useReminderLifecycle } from '@/hooks/useReminder';
 import { useIsSignedIn } from '@/hooks/useSession';
 import { useSyncLifecycle } from '@/hooks/useSyncLifecycle';
 import { NavigationContainer } from '@react-navigation/native';
 
+import { AppLockGuard } from './lock/AppLockGuard';
 import { createDeferredComponent, loadDeferredChunk } from './createDeferredComponent';
 import { createLinkingOptions } from './linking';
 import { RootNavigator } from './RootNavigator';
@@ -21,6 +23,7 @@ export const AppShell = () => {
   const linking = useMemo(() => createLinkingOptions(isSignedIn), [isSignedIn]);
   useSyncLifecycle();
   useEntitlementLifecycle();
+  useReminderLifecycle();
 
   useEffect(() => {
     const timer = setTimeout(loadDeferredChunk, CHUNK_PRELOAD_DELAY_MS);
@@ -28,10 +31,14 @@ export const AppShell = () => {
   }, []);
 
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} linking={linking} documentTitle={{ enabled: false }}>
-      <RootNavigator />
-      <PlaybackHost />
+    <>
+      <AppLockGuard>
+        <NavigationContainer theme={NAVIGATION_THEME} linking={linking} documentTitle={{ enabled: false }}>
+          <RootNavigator />
+          <PlaybackHost />
+        </NavigationContainer>
+      </AppLockGuard>
       <ToastHost />
-    </NavigationContainer>
+    </>
   );
 };

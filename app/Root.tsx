@@ -36,7 +36,7 @@ export const Root = ({ services }: { services: Services }) => {
             <StatusBar style="light" />
             <View role="main" className="flex-1 bg-night">
               <View className="w-full max-w-content flex-1 self-center overflow-hidden">
-                <CrashBoundary>{isStarted && <AppShell />}</CrashBoundary>
+                <CrashBoundary onError={services.crashReporter?.reportCrash}>{isStarted && <AppShell />}</CrashBoundary>
               </View>
             </View>
           </PaperProvider>

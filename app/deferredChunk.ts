@@ -28,7 +28,7 @@ import { PlayerScreen } from '@/components/player/PlayerScreen';
 import { PaywallScreen } from '@/components/premium/PaywallScreen';
 import { QuestionnaireScreen } from '@/components/questionnaire/QuestionnaireScreen';
 import { AboutScreen } from '@/components/settings/AboutScreen';
-import { AccountScreen } from '@/components/settings/AccountScreen';
+import { AccountScreen } from '@/components/account/AccountScreen';
 import { PrivacyScreen } from '@/components/settings/PrivacyScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { SyncScreen } from '@/components/sync/SyncScreen';

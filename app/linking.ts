@@ -2,13 +2,13 @@ import { createURL } from 'expo-linking';
 import type { RootStackParamList } from '@/types/navigation';
 import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
 
-const SCREEN_PATHS: Required<PathConfigMap<RootStackParamList>> = {
+const SCREEN_PATHS: Required<Omit<PathConfigMap<RootStackParamList>, 'Lock'>> = {
   Welcome: 'welcome',
   Introduction: 'introduction',
   SignIn: 'sign-in',
   Register: 'register',
   ResetPassword: 'reset-password',
-  Tabs: { screens: { Home: '', Library: 'library', Journal: 'journal' } },
+  Tabs: { screens: { Home: { path: '', alias: ['today'] }, Library: 'library', Journal: 'journal' } },
   Questionnaire: 'questionnaire',
   Map: 'map/:mapId?',
   MapHistory: 'maps',

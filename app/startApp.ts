@@ -1,9 +1,11 @@
 import { AppState } from 'react-native';
 import { loadAsync } from 'expo-font';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { configureApiClient } from '@/api/client';
 import { FONTS } from '@/constants/tokens';
 import { registerServices } from '@/services/registry';
 import type { Services } from '@/services/types';
+import { startAppLock } from '@/stores/appLockStore';
 import { startDownloadTracking } from '@/stores/downloadStore';
 import { startNetworkMonitoring, useNetworkStore } from '@/stores/networkStore';
 import { restorePreferences } from '@/stores/preferencesStore';
@@ -25,6 +27,8 @@ const loadFonts = () =>
 
 /** Prepares everything that the first screen needs. It makes no API request. */
 export const startApp = async (services: Services): Promise<void> => {
+  // In the pop-up of Sign in with Apple, this passes the result to the tab that opened it.
+  maybeCompleteAuthSession();
   registerServices(services);
   configureApiClient({
     baseUrl: services.apiUrl,
@@ -38,5 +42,10 @@ export const startApp = async (services: Services): Promise<void> => {
   AppState.addEventListener('change', (appState) => focusManager.setFocused(appState === 'active'));
 
   // A failed read leaves the stored value untouched, and the app still opens, with first aid in reach.
-  await Promise.allSettled([restoreSession(), restorePreferences(), startNetworkMonitoring(), loadFonts()]);
+  await Promise.allSettled([
+    restoreSession().then(startAppLock),
+    restorePreferences(),
+    startNetworkMonitoring(),
+    loadFonts()
+  ]);
 };

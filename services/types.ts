@@ -1,3 +1,5 @@
+import type { CrashReporter } from './crashReporter/types';
+import type { DeviceLock } from './deviceLock/types';
 import type { FileSharing } from './fileSharing/types';
 import type { MediaFiles } from './mediaFiles/types';
 import type { SecretStorage } from './secrets/types';
@@ -12,6 +14,8 @@ export type Services = {
   secrets: SecretStorage;
   fileSharing: FileSharing;
   mediaFiles: MediaFiles;
+  deviceLock?: DeviceLock;
+  crashReporter?: CrashReporter;
   billing?: Billing;
   push?: Push;
 };

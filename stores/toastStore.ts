@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { getErrorMessage } from '@/utils/errorMessages';
 
 type Toast = { message: string; isError?: boolean; action?: { label: string; onPress: () => void } };
 
@@ -6,3 +7,5 @@ type Toast = { message: string; isError?: boolean; action?: { label: string; onP
 export const useToastStore = create<{ queue: Toast[] }>(() => ({ queue: [] }));
 
 export const showToast = (toast: Toast): void => useToastStore.setState(({ queue }) => ({ queue: [...queue, toast] }));
+
+export const showErrorToast = (error: unknown): void => showToast({ message: getErrorMessage(error), isError: true });

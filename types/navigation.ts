@@ -6,6 +6,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 export type TabParamList = { Home: undefined; Library: undefined; Journal: undefined };
 
 export type RootStackParamList = {
+  Lock: undefined;
   Welcome: undefined;
   Introduction: undefined;
   SignIn: undefined;

@@ -1,3 +1,36 @@
+import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import accountIcon from '@iconify-icons/mdi/account-outline';
+import deviceIcon from '@iconify-icons/mdi/cellphone';
+import compassIcon from '@iconify-icons/mdi/compass-outline';
+import deleteIcon from '@iconify-icons/mdi/delete-outline';
+import companyIcon from '@iconify-icons/mdi/domain';
+import lifebuoyIcon from '@iconify-icons/mdi/lifebuoy';
+import lockIcon from '@iconify-icons/mdi/lock-outline';
 
-export const PrivacyScreen = () => <Screen title="PLACEHOLDER Privacy">{null}</Screen>;
+import { TopicCard } from './TopicCard';
+
+const TOPICS = [
+  { key: 'writing', icon: lockIcon },
+  { key: 'account', icon: accountIcon },
+  { key: 'device', icon: deviceIcon },
+  { key: 'compass', icon: compassIcon },
+  { key: 'crisis', icon: lifebuoyIcon },
+  { key: 'companies', icon: companyIcon },
+  { key: 'deletion', icon: deleteIcon }
+] as const;
+
+export const PrivacyScreen = () => {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen title={t('privacy.title')}>
+      <Text role="heading" aria-level={2} variant="title">
+        {t('privacy.heading')}
+      </Text>
+      {TOPICS.map(({ key, icon }) => (
+        <TopicCard key={key} icon={icon} title={t(`privacy.${key}.title`)} text={t(`privacy.${key}.text`)} />
+      ))}
+    </Screen>
+  );
+};

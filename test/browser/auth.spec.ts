@@ -80,3 +80,14 @@ test('resets a forgotten password with a mailed code', async ({ page, server, ac
 
   await expect(getHomeTab(page)).toBeVisible();
 });
+
+test('signs in with Apple through the relay', async ({ page }) => {
+  await page.goto('/');
+  const popupEvent = page.waitForEvent('popup');
+  await page.getByRole('button', { name: 'Sign in with Apple' }).click();
+  const popup = await popupEvent;
+  await popup.getByLabel('E-mail').fill(`${randomUUID()}@example.com`);
+  await popup.getByRole('button', { name: 'Continue' }).click();
+
+  await expect(getHomeTab(page)).toBeVisible();
+});

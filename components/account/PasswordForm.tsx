@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Formik } from 'formik';
+import { changePassword } from '@/api/account';
+import { useNextField } from '@/components/auth/useNextField';
+import { PasswordField } from '@/components/ui/PasswordField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { showToast } from '@/stores/toastStore';
+import { passwordChangeSchema } from '@leeward/domain';
+import { useMutation } from '@tanstack/react-query';
+
+export const PasswordForm = ({ onSaved }: { onSaved: () => void }) => {
+  const { t } = useTranslation(['settings', 'auth', 'common']);
+  const [newPasswordRef, currentPasswordProps] = useNextField();
+  const passwordChange = useMutation({
+    mutationFn: changePassword,
+    onSuccess: () => {
+      showToast({ message: t('account.passwordChanged') });
+      onSaved();
+    }
+  });
+
+  return (
+    <Formik
+      initialValues={{ currentPassword: '', newPassword: '' }}
+      validationSchema={passwordChangeSchema}
+      onSubmit={(values) => passwordChange.mutate(values)}
+    >
+      <>
+        <PasswordField name="currentPassword" label={t('account.currentPassword')} {...currentPasswordProps} />
+        <PasswordField
+          ref={newPasswordRef}
+          name="newPassword"
+          label={t('auth:fields.newPassword')}
+          hint={t('auth:fields.newPasswordHint')}
+          isNewPassword
+          enterKeyHint="go"
+        />
+        <SubmitButton label={t('common:actions.save')} mutation={passwordChange} />
+      </>
+    </Formik>
+  );
+};

@@ -1,0 +1,4 @@
+export type CrashReporter = {
+  /** Reports a render crash that the error boundary caught. */
+  reportCrash: (error: unknown) => void;
+};
