@@ -7,14 +7,20 @@ import { useUserId } from './useSession';
 
 type PurchaseAction = { type: 'buy'; planId: string } | { type: 'restore' } | { type: 'redeliver' };
 
-const deliverIfPresent = async (entitlement: Entitlement | null) =>
-  entitlement ? deliverPurchase(entitlement) : 'inactive';
+const deliverEntitlement = async (entitlement: Entitlement | null) =>
+  entitlement && (await deliverPurchase(entitlement)) ? 'active' : 'inactive';
+
+const deliverPaidEntitlement = (entitlement: Entitlement | null) =>
+  deliverEntitlement(entitlement).catch((error: unknown) => {
+    if (isTransientError(error)) return 'undelivered' as const;
+    throw error;
+  });
 
 const runPurchaseAction = async (billing: Billing, userId: string, action: PurchaseAction) => {
-  if (action.type === 'restore') return deliverIfPresent(await billing.restore());
-  if (action.type === 'redeliver') return deliverIfPresent(await billing.getEntitlement());
+  if (action.type === 'restore') return deliverEntitlement(await billing.restore());
+  if (action.type === 'redeliver') return deliverPaidEntitlement(await billing.getEntitlement());
   const result = await billing.purchase(action.planId, userId);
-  return result.status === 'purchased' ? deliverPurchase(result.entitlement) : result.status;
+  return result.status === 'purchased' ? deliverPaidEntitlement(result.entitlement) : result.status;
 };
 
 // The store has its own connection and cache, so its queries run whatever the network state.

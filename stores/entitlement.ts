@@ -12,7 +12,8 @@ export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
 
 /** True if the same request can succeed later. */
 export const isTransientError = (error: unknown): boolean =>
-  error instanceof ApiError && (error.status === null || error.status === 429 || error.status >= 500);
+  error instanceof ApiError &&
+  (['network_unreachable', 'rate_limited'].includes(error.code) || Number(error.status) >= 500);
 
 export const invalidateSubscription = (): void =>
   void queryClient.invalidateQueries({ queryKey: SUBSCRIPTION_QUERY_KEY });
@@ -39,18 +40,16 @@ export const checkEntitlement = async (signal: AbortSignal): Promise<Subscriptio
   return refreshSubscription(signal);
 };
 
-/** After `undelivered`, the subscription query keeps calling `checkEntitlement` until the server responds. */
-export const deliverPurchase = async (entitlement: Entitlement): Promise<'active' | 'inactive' | 'undelivered'> => {
+/** Resolves to true if the user is premium afterwards. */
+export const deliverPurchase = async (entitlement: Entitlement): Promise<boolean> => {
   try {
     const user = await submitPurchase(entitlement);
     // A check that started before the purchase would overwrite the user with an older copy.
     await queryClient.cancelQueries({ queryKey: SUBSCRIPTION_QUERY_KEY });
     await updateSessionUser(user);
-    return user.isPremium ? 'active' : 'inactive';
-  } catch (error) {
-    if (isTransientError(error)) return 'undelivered';
-    throw error;
+    return user.isPremium;
   } finally {
+    // After a transient error, the subscription query repeats checkEntitlement until the purchase is delivered.
     invalidateSubscription();
   }
 };

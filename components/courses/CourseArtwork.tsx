@@ -66,7 +66,7 @@ const DEFAULT_ARTWORK: Artwork = {
   )
 };
 
-export const CourseArtwork = memo(function CourseArtwork({ courseId }: { courseId: string }) {
+export const CourseArtwork = memo(function CourseArtwork({ courseId = '' }: { courseId?: string }) {
   const { motif, ...scene } = ARTWORK_BY_COURSE_ID[courseId] ?? DEFAULT_ARTWORK;
   return (
     <View aria-hidden className="h-32 overflow-hidden">

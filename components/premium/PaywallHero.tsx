@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { CourseArtwork } from '@/components/courses/CourseArtwork';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { NightScene } from '@/components/ui/NightScene';
 import { Text } from '@/components/ui/Text';
 import bookIcon from '@iconify-icons/mdi/book-open-page-variant-outline';
 import headphonesIcon from '@iconify-icons/mdi/headphones';
 import pencilIcon from '@iconify-icons/mdi/pencil-outline';
+import type { Course } from '@leeward/domain';
 
-const MOON = { xPercent: 84, yPercent: 28, radius: 16 };
+// In a shorter window the artwork would push the plans and the buy button out of view.
+const MIN_WINDOW_HEIGHT_FOR_ARTWORK = 700;
 
 const BENEFITS = [
   { key: 'courses', icon: bookIcon },
@@ -16,20 +18,23 @@ const BENEFITS = [
   { key: 'library', icon: headphonesIcon }
 ] as const;
 
-export const PaywallHero = ({ courseTitle }: { courseTitle?: string }) => {
+export const PaywallHero = ({ course }: { course?: Course }) => {
   const { t } = useTranslation('premium');
+  const hasRoomForArtwork = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ARTWORK;
   return (
     <>
-      <Card hasPadding={false}>
-        <NightScene sky="deep" moon={MOON} hillsHeightPercent={46} />
-        <View className="gap-1 px-4 pb-4 pt-16">
-          <Text role="heading" aria-level={2} variant="title">
-            {t('headline')}
-          </Text>
-          <Text variant="small">{courseTitle ? t('unlockCourse', { title: courseTitle }) : t('unlockEverything')}</Text>
-        </View>
-      </Card>
-      <View className="gap-2.5 px-1 py-1">
+      {hasRoomForArtwork && (
+        <Card hasPadding={false}>
+          <CourseArtwork courseId={course?.id} />
+        </Card>
+      )}
+      <View className="gap-1">
+        <Text role="heading" aria-level={2} variant="title">
+          {t('headline')}
+        </Text>
+        <Text color="mist">{course ? t('unlockCourse', { title: course.title }) : t('unlockEverything')}</Text>
+      </View>
+      <View className="gap-2.5 py-1">
         {BENEFITS.map(({ key, icon }) => (
           <View key={key} className="flex-row items-center gap-3">
             <Icon icon={icon} color="lamp" size={22} />

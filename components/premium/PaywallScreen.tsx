@@ -16,7 +16,7 @@ export const PaywallScreen = () => {
 
   return (
     <Screen title={t('title')}>
-      <PaywallHero courseTitle={course?.title} />
+      <PaywallHero course={course} />
       {billing ? (
         <PurchasePanel billing={billing} />
       ) : (

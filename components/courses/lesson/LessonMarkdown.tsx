@@ -50,7 +50,8 @@ const RULES: RenderRules = {
   textgroup: renderProse,
   text: ({ content }) => content,
   softbreak: () => ' ',
-  hardbreak: () => '\n',
+  // The library ends the enclosing Text at a hard break, and a string outside a Text throws on a phone.
+  hardbreak: () => null,
   strong: ({ key }, children) => (
     <NativeText key={key} className="font-bold">
       {children}

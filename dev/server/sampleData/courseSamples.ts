@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
 import { PREMIUM_PRODUCT_IDS } from '@leeward/domain';
 
 import { createSandboxToken, SANDBOX_STORE } from '../../sandboxToken';
+
 import type { SampleContext } from './sampleContext';
 
 const COMPLETED_LESSON_IDS = ['conflict-the-loop', 'conflict-underneath'];

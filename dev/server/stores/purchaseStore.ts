@@ -1,6 +1,7 @@
 import type { PurchaseReceipt } from '@leeward/domain';
 
 import type { Purchase, PurchaseStore } from '../../../server/src/purchases/store';
+
 import { deleteWhere, type MemoryDatabase } from './memoryDatabase';
 
 const getPurchaseKey = ({ store, token }: PurchaseReceipt) => `${store}/${token}`;

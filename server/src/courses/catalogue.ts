@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import { DEFAULT_LOCALE, type LessonKind, type Locale } from '@leeward/domain';
 
 import { type LocalizedText, readCatalogueDirectory } from '../catalogue/files';
 import { TRANSLATED_LOCALES } from '../content/constraints';
+
 import type { CatalogueCourse, CatalogueLesson, CourseStore } from './store';
 
 /** The body is in content/courses/<course id>/<id>.<locale>.md. */

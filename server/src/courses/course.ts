@@ -3,6 +3,7 @@ import { Type } from '@sinclair/typebox';
 
 import { contentItemSchema } from '../content/contentItem';
 import { createEnumSchema, createNullableSchema } from '../http/schemas';
+
 import type { StoredCourse, StoredLesson, StoredOutline } from './store';
 
 const outlineProperties = {

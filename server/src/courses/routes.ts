@@ -7,6 +7,7 @@ import { ApiError } from '../http/ApiError';
 import type { App } from '../http/app';
 import { identifierSchema, localeQuerySchema } from '../http/schemas';
 import { createMediaUrls } from '../media/mediaUrls';
+
 import { courseSchema, lessonSchema, toCourses, toLesson } from './course';
 
 const listCoursesSchema = {

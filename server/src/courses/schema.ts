@@ -1,6 +1,6 @@
-import { type ExercisePrompt, LESSON_KINDS, LOCALES, MAX_ANSWER_COUNT } from '@leeward/domain';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, check, integer, jsonb, primaryKey, text } from 'drizzle-orm/pg-core';
+import { type ExercisePrompt, LESSON_KINDS, LOCALES, MAX_ANSWER_COUNT } from '@leeward/domain';
 
 import { isNotBlank, isOneOf, isSlug } from '../catalogue/constraints';
 import { contentSchema } from '../catalogue/schema';

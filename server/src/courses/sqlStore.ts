@@ -1,9 +1,10 @@
-import type { Locale } from '@leeward/domain';
 import { and, eq, lte, not } from 'drizzle-orm';
+import type { Locale } from '@leeward/domain';
 
 import { insertCatalogueEntries } from '../catalogue/insertCatalogueEntries';
 import { items } from '../content/schema';
 import type { Database } from '../database/connection';
+
 import { courses, courseTranslations, lessons, lessonTranslations } from './schema';
 import type { CourseStore } from './store';
 

@@ -2,9 +2,10 @@ import { createPrivateKey } from 'node:crypto';
 
 import { systemClock } from '../clock';
 import { type Environment, parseSetting, readSettingGroup } from '../environment';
-import type { PurchaseVerifier, StoreVerifier } from './verifier';
+
 import { type AppStoreSettings, createAppStoreVerifier } from './verifiers/appStoreVerifier';
 import { createGooglePlayVerifier, type GooglePlaySettings } from './verifiers/googlePlayVerifier';
+import type { PurchaseVerifier, StoreVerifier } from './verifier';
 
 /** Accepts `\n` in place of line breaks, as in a one-line environment variable. */
 const parsePrivateKey = (name: string, pem: string, keyType: 'ec' | 'rsa') =>

@@ -1,6 +1,7 @@
 import type { PurchaseReceipt } from '@leeward/domain';
 
 import type { ServerContext } from '../context';
+
 import type { VerifiedSubscription } from './verifier';
 
 type VerificationResult =

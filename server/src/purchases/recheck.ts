@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS } from '../clock';
 import type { ServerContext } from '../context';
+
 import { fetchSubscription } from './fetchSubscription';
 import { RETRY_DELAY_MS, saveSubscription } from './saveSubscription';
 import type { Purchase } from './store';

@@ -6,6 +6,7 @@ import { ApiError } from '../http/ApiError';
 import type { App } from '../http/app';
 import { createNullableSchema, dateTimeSchema, identifierSchema } from '../http/schemas';
 import { toUser, userSchema } from '../users/user';
+
 import { fetchSubscription } from './fetchSubscription';
 import { recheckDuePurchases } from './recheck';
 import { saveSubscription } from './saveSubscription';

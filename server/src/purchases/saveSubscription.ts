@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../clock';
 import type { ServerContext } from '../context';
+
 import type { VerifiedSubscription } from './verifier';
 
 export const RETRY_DELAY_MS = 15 * MINUTE_MS;

@@ -1,8 +1,9 @@
-import type { PurchaseReceipt } from '@leeward/domain';
 import { and, desc, eq, inArray, lte, sql } from 'drizzle-orm';
+import type { PurchaseReceipt } from '@leeward/domain';
 
 import { type Database, runTransaction, type Transaction } from '../database/connection';
 import { users } from '../users/schema';
+
 import { purchases } from './schema';
 import type { PurchaseStore } from './store';
 

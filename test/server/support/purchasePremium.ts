@@ -1,6 +1,7 @@
 import { PREMIUM_PRODUCT_IDS } from '@leeward/domain';
 
 import { createSandboxToken, SANDBOX_STORE } from '../../../dev/sandboxToken';
+
 import type { TestAccount, TestServer } from './startTestServer';
 
 /** Makes a 30-day sandbox purchase. Returns the account with its updated user. */

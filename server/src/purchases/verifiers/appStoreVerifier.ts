@@ -1,12 +1,12 @@
 import type { KeyObject } from 'node:crypto';
-
-import { isPremiumProductId } from '@leeward/domain';
 import { decodeJwt, SignJWT } from 'jose';
 import { array, type InferType, number, object, string } from 'yup';
+import { isPremiumProductId } from '@leeward/domain';
 
 import type { Clock } from '../../clock';
-import { assertSuccess, sendStoreRequest, STORE_TIMEOUT_MS, type StoreResponse } from './storeRequests';
 import type { StoreVerifier, VerifiedSubscription } from '../verifier';
+
+import { assertSuccess, sendStoreRequest, STORE_TIMEOUT_MS, type StoreResponse } from './storeRequests';
 
 export type AppStoreSettings = { issuerId: string; keyId: string; privateKey: KeyObject; bundleId: string };
 
@@ -115,7 +115,8 @@ export const createAppStoreVerifier = (
         )
         .map((status) => toSubscription(status, clock.now()))
         .sort((first, second) => second.expiresAt.getTime() - first.expiresAt.getTime());
-      return subscriptions[0] ?? null;
+      // The response lists all of the customer's subscriptions, such as one that a family member shares.
+      return subscriptions.find(({ token }) => token === transactionId) ?? subscriptions[0] ?? null;
     }
   };
 };

@@ -1,12 +1,12 @@
 import type { KeyObject } from 'node:crypto';
-
-import { isPremiumProductId } from '@leeward/domain';
 import { SignJWT } from 'jose';
 import { array, boolean, date, type InferType, number, object, string } from 'yup';
+import { isPremiumProductId } from '@leeward/domain';
 
 import { addMilliseconds, type Clock, MINUTE_MS } from '../../clock';
-import { assertSuccess, sendStoreRequest, STORE_TIMEOUT_MS } from './storeRequests';
 import type { StoreVerifier } from '../verifier';
+
+import { assertSuccess, sendStoreRequest, STORE_TIMEOUT_MS } from './storeRequests';
 
 export type GooglePlaySettings = { packageName: string; clientEmail: string; privateKey: KeyObject };
 
