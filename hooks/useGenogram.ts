@@ -15,7 +15,8 @@ export const useGenogram = () => {
       ),
     [personRecords, relationRecords]
   );
-  return { genogram, isLoaded: hasLoadedPeople && hasLoadedRelations };
+  const hasRefusedChanges = [...personRecords, ...relationRecords].some(({ refusalCode }) => refusalCode !== null);
+  return { genogram, hasRefusedChanges, isLoaded: hasLoadedPeople && hasLoadedRelations };
 };
 
 const toWriteRequest = ({ id, fields, baseData }: PersonPatch): WriteRequest =>

@@ -1,5 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SyncStatusLine } from '@/components/sync/SyncStatusLine';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
@@ -20,7 +22,7 @@ import { useListViewToggle } from './useListViewToggle';
 
 export const GenogramScreen = () => {
   const { t } = useTranslation(['genogram', 'common']);
-  const { genogram, isLoaded } = useGenogram();
+  const { genogram, isLoaded, hasRefusedChanges } = useGenogram();
   const editor = useGenogramEditor(genogram);
   const sheetStack = useSheetStack(genogram);
   const { data: layOutText, isPending: isLoadingGraphics, refetch: reloadGraphics } = useGraphics();
@@ -64,6 +66,11 @@ export const GenogramScreen = () => {
   return (
     <Screen title={t('title')} isScrollable={false} actions={headerActions}>
       <HighlightBar highlights={highlights} selectedKey={highlightKey} onSelect={setHighlightKey} />
+      {hasRefusedChanges && !isListView && (
+        <View className="px-5">
+          <SyncStatusLine />
+        </View>
+      )}
       {renderContent()}
       <GenogramSheet editor={editor} stack={sheetStack} />
     </Screen>

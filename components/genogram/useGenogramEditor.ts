@@ -4,14 +4,14 @@ import { saveGenogramEdit } from '@/hooks/useGenogram';
 import { createId } from '@/utils/createId';
 import {
   createAddPersonEdit,
-  type NewRelative,
-  type PersonDetails,
   createTidyEdit,
   EMPTY_EDIT_HISTORY,
   type Genogram,
   type GenogramEdit,
   type HistoryDirection,
+  type NewRelative,
   omitDanglingRelations,
+  type PersonDetails,
   recordEdit,
   recordHistoryStep
 } from '@leeward/domain';

@@ -1,10 +1,11 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import fitIcon from '@iconify-icons/mdi/fit-to-screen-outline';
 import zoomInIcon from '@iconify-icons/mdi/magnify-plus-outline';
 import type { Size } from '@leeward/domain';
+import { useNavigation } from '@react-navigation/native';
 
 import { getPersonName } from '../descriptions';
 import type { LayOutText } from '../drawing/types';
@@ -30,6 +31,10 @@ export const DiagramView = ({ editor, highlightedIds, layOutText, openPage }: Pr
   const [visibleSize, setVisibleSize] = useState<Size>();
   const [connectingId, setConnectingId] = useState<string>();
   const isConnecting = selectedPerson !== undefined && selectedPerson.id === connectingId;
+
+  // From iOS 26, a swipe anywhere on the screen goes back, which would compete with panning.
+  const navigation = useNavigation();
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   const handleTap = (personId: string | undefined) => {
     if (!isConnecting) {

@@ -53,6 +53,7 @@ export const GenogramCanvas = ({ ref, editor, visibleSize, highlightedIds, layOu
           selectedId={selectedPerson?.id}
           highlightedIds={highlightedIds}
           transform={viewport.transform}
+          scale={viewport.scale}
           layOutText={layOutText}
         />
       </View>

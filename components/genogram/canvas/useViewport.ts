@@ -47,8 +47,7 @@ export const useViewport = (bounds: Rectangle, view: Size, initialViewport: View
     const anchor = toDiagramPoint(focalPoint);
     const nextScale = clamp(scale.get() * factor, minScale, MAX_SCALE);
     scale.set(nextScale);
-    x.set(focalPoint.x - anchor.x * nextScale);
-    y.set(focalPoint.y - anchor.y * nextScale);
+    panBy(focalPoint.x - anchor.x * nextScale - x.get(), focalPoint.y - anchor.y * nextScale - y.get());
   };
 
   const animateTo = (target: Viewport) => {
@@ -60,5 +59,5 @@ export const useViewport = (bounds: Rectangle, view: Size, initialViewport: View
   const zoomIn = (centre: Point = toDiagramPoint({ x: view.width / 2, y: view.height / 2 })) =>
     animateTo(getCentredViewport(centre, Math.min(MAX_SCALE, scale.get() * ZOOM_STEP), view));
 
-  return { transform, getViewport, toDiagramPoint, panBy, startMomentum, zoomBy, zoomIn, animateTo };
+  return { transform, scale, getViewport, toDiagramPoint, panBy, startMomentum, zoomBy, zoomIn, animateTo };
 };

@@ -1,8 +1,9 @@
-import initializeCanvasKit, { type CanvasKit } from 'canvaskit-wasm/full';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import initializeCanvasKit, { type CanvasKit } from 'canvaskit-wasm/full';
 import { COLORS, FONTS } from '@/constants/tokens';
-import { AlphaType, ColorType, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 
+import { drawScaledImage } from './images';
 import type { LayOutText } from './types';
 import { wrapText } from './wrapText';
 
@@ -51,16 +52,8 @@ const createTextRasterizer = (): LayOutText => {
     return {
       width,
       height,
-      paint: (canvas, left, top) => {
-        const destination = { x: left - PADDING, y: top - PADDING, ...paddedSize };
-        canvas.drawImageRectOptions(
-          image,
-          { x: 0, y: 0, ...pixelSize },
-          destination,
-          FilterMode.Linear,
-          MipmapMode.Linear
-        );
-      }
+      paint: (canvas, left, top) =>
+        drawScaledImage(canvas, image, { x: left - PADDING, y: top - PADDING }, PIXELS_PER_UNIT)
     };
   };
 };

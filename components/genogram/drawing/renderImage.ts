@@ -1,11 +1,10 @@
-import { COLORS } from '@/constants/tokens';
 import { i18n } from '@/locales/i18n';
 import { createDiagramLines, type Genogram, type GenogramHighlight, getDiagramBounds } from '@leeward/domain';
-import { Skia } from '@shopify/react-native-skia';
 
 import { describeHighlight } from '../descriptions';
 
 import { createScene } from './createScene';
+import { rasterizeArea } from './images';
 import { LEGEND_SECTIONS, SAMPLE_SIZE } from './legend';
 import { paintScene } from './paintScene';
 import type { Label, LayOutText, Scene, TextRun } from './types';
@@ -65,22 +64,16 @@ export const renderImage = (genogram: Genogram, layOutText: LayOutText, highligh
   ];
 
   const pixelsPerUnit = Math.min(MAX_PIXELS_PER_UNIT, Math.sqrt(MAX_PIXEL_COUNT / (width * height)));
-  // A raster surface, because a wide family exceeds the texture size of a phone's GPU.
-  const surface = Skia.Surface.Make(Math.ceil(width * pixelsPerUnit), Math.ceil(height * pixelsPerUnit));
-  if (!surface) throw new Error('Skia could not allocate the surface for the image');
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color(COLORS.night));
-  canvas.scale(pixelsPerUnit, pixelsPerUnit);
-  for (const { x, y, scale = 1, ...layers } of scenes) {
-    canvas.save();
-    canvas.translate(x, y);
-    canvas.scale(scale, scale);
-    paintScene(canvas, { lines: [], labels: [], symbols: [], ...layers }, layOutText);
-    canvas.restore();
-  }
-  const image = surface.makeImageSnapshot();
+  const image = rasterizeArea({ x: 0, y: 0, width, height }, pixelsPerUnit, (canvas) => {
+    for (const { x, y, scale = 1, ...layers } of scenes) {
+      canvas.save();
+      canvas.translate(x, y);
+      canvas.scale(scale, scale);
+      paintScene(canvas, { lines: [], labels: [], symbols: [], ...layers }, layOutText);
+      canvas.restore();
+    }
+  });
   const pngBytes = image.encodeToBytes();
   image.dispose();
-  surface.dispose();
   return pngBytes;
 };

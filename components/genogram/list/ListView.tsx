@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SyncStatusLine } from '@/components/sync/SyncStatusLine';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/stores/toastStore';
 import addPersonIcon from '@iconify-icons/mdi/account-plus-outline';
-import { FlashList } from '@shopify/flash-list';
 
 import { describeGenogram } from '../descriptions';
 import { EditToolbar } from '../EditToolbar';
@@ -33,27 +34,32 @@ export const ListView = ({ editor, highlightedIds, openPage }: Props) => {
 
   const renderItem = ({ item }: { item: ListItem }) =>
     item.type === 'heading' ? (
-      <Text role="heading" aria-level={2} variant="overline" color="mist" className="px-5 pb-2 pt-3">
+      <Text role="heading" aria-level={2} variant="overline" color="mist" className="pt-2">
         {t('list.generation', { number: item.generation })}
       </Text>
     ) : (
-      <Card hasPadding={false} className="mx-5 mb-2">
+      <Card hasPadding={false}>
         <PersonRow person={item.person} onPress={() => openDetails(item.person.id)} />
       </Card>
     );
 
   return (
     <>
-      <FlashList
+      <ScreenList
         data={items}
         renderItem={renderItem}
-        keyExtractor={({ key }) => key}
+
         getItemType={({ type }) => type}
-        maintainVisibleContentPosition={{ disabled: true }}
+
         ListHeaderComponent={
-          <Text color="mist" aria-live="polite" className="px-5 pt-2">
-            {describeGenogram(genogram)}
-          </Text>
+          <>
+            <Text color="mist" aria-live="polite">
+              {highlightedIds
+                ? t('list.highlighted', { count: highlightedIds.size, total: genogram.people.length })
+                : describeGenogram(genogram)}
+            </Text>
+            <SyncStatusLine />
+          </>
         }
       />
       <View className="p-3">

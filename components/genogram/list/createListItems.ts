@@ -1,6 +1,6 @@
 import { computeLayout, type Genogram, type GenogramPerson } from '@leeward/domain';
 
-export type ListItem = { key: string } & (
+export type ListItem = { id: string } & (
   { type: 'heading'; generation: number } | { type: 'person'; person: GenogramPerson }
 );
 
@@ -13,8 +13,8 @@ export const createListItems = (genogram: Genogram, isMatching: (person: Genogra
       .filter(([, { y }]) => y === rowY)
       .flatMap(([id]) => genogram.personById.get(id) ?? [])
       .filter(isMatching)
-      .map((person): ListItem => ({ key: `person:${person.id}`, type: 'person', person }));
+      .map((person): ListItem => ({ id: `person:${person.id}`, type: 'person', person }));
     if (personItems.length === 0) return [];
-    return [{ key: `heading:${rowIndex}`, type: 'heading', generation: rowIndex + 1 }, ...personItems];
+    return [{ id: `heading:${rowIndex}`, type: 'heading', generation: rowIndex + 1 }, ...personItems];
   });
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { EarlierVersionsButton } from '@/components/sync/EarlierVersionsButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -7,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { showToast } from '@/stores/toastStore';
 import { createKinship, EMOTIONAL_KINDS, type Genogram, type GenogramPerson, RELATIVE_ROLES } from '@leeward/domain';
 
 import { describeConnection, describePerson, getPersonName } from '../descriptions';
@@ -47,6 +49,11 @@ export const DetailsPage = ({ genogram, person, openPage }: Props) => {
           onConnect={() => openPage({ type: 'pickPerson', personId })}
         />
       </Card>
+      <EarlierVersionsButton
+        kind="genogramPerson"
+        id={personId}
+        onRestore={() => showToast({ message: t('person.restored') })}
+      />
       {person.traits.length > 0 && (
         <Section title={t('form.traits')}>
           <View className="flex-row flex-wrap gap-2">

@@ -1,7 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { translateErrorCode } from '@/utils/errorMessages';
+import { MAX_PERSON_COUNT } from '@leeward/domain';
 
 import { getPersonName } from '../descriptions';
 import type { GenogramEditor } from '../useGenogramEditor';
@@ -22,6 +26,7 @@ type Props = { editor: GenogramEditor; stack: SheetStack };
 export const GenogramSheet = ({ editor, stack }: Props) => {
   const { t } = useTranslation(['genogram', 'common']);
   const { genogram } = editor;
+  const isFull = genogram.people.length >= MAX_PERSON_COUNT;
   const { openPage, replacePage, closePage, closeSheet } = stack;
 
   const renderPersonPage = (page: PersonPage): RenderedPage | undefined => {
@@ -77,12 +82,21 @@ export const GenogramSheet = ({ editor, stack }: Props) => {
 
   const renderPage = (page: SheetPage): RenderedPage | undefined => {
     if (page.type === 'legend') return { title: t('legend.title'), content: <LegendPage /> };
+    if ((page.type === 'newPerson' || page.type === 'newRelative') && isFull) {
+      return { title: t('addPerson'), content: <Notice isError message={translateErrorCode('person_limit')} /> };
+    }
     if (page.type !== 'newPerson') return renderPersonPage(page);
     const title = t(genogram.people.length === 0 ? 'empty.action' : 'addPerson');
     return { title, content: <NewPersonPage editor={editor} onDone={closePage} /> };
   };
 
   const renderedPage = stack.page && renderPage(stack.page);
+  const pageTitle = renderedPage?.title;
+  // A screen reader does not announce a change of content within one modal.
+  useEffect(() => {
+    if (pageTitle) AccessibilityInfo.announceForAccessibility(pageTitle);
+  }, [pageTitle]);
+
   if (!renderedPage) return null;
   return (
     <Sheet isOpen title={renderedPage.title} onClose={closeSheet}>

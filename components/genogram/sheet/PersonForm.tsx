@@ -2,8 +2,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormikProvider, useFormik } from 'formik';
 import { Button } from '@/components/ui/Button';
-import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import {
   type PersonDetails,
   type PersonFormValues,
@@ -11,6 +12,7 @@ import {
   toPersonFormValues,
   validatePersonForm
 } from '@leeward/domain';
+import { useMutation } from '@tanstack/react-query';
 
 import { usePersonDraft } from './usePersonDraft';
 
@@ -32,16 +34,21 @@ const LoadedPersonForm = (props: Props & ReturnType<typeof usePersonDraft>) => {
   const { initialDetails, onSave, onDone, children, draft, saveDraft, clearDraft } = props;
   const { t } = useTranslation(['genogram', 'common']);
   const [savedValues] = useState(() => toPersonFormValues(initialDetails));
-  const [saveError, setSaveError] = useState<unknown>();
+  const [draftError, setDraftError] = useState<unknown>();
+  const discardDraft = () => clearDraft().then(onDone, setDraftError);
+  const save = useMutation({
+    mutationFn: (values: PersonFormValues) => onSave(toPersonDetails(values)),
+    onSuccess: discardDraft
+  });
   const form = useFormik({
     initialValues: { ...savedValues, ...draft },
     validate: (values) => validatePersonForm(values, new Date().getFullYear()),
-    onSubmit: (values) => onSave(toPersonDetails(values)).then(clearDraft).then(onDone, setSaveError)
+    onSubmit: (values) => save.mutate(values)
   });
 
   useEffect(() => {
     const changedValues = pickChangedValues(form.values, savedValues);
-    (Object.keys(changedValues).length > 0 ? saveDraft(changedValues) : clearDraft()).catch(setSaveError);
+    (Object.keys(changedValues).length > 0 ? saveDraft(changedValues) : clearDraft()).catch(setDraftError);
   }, [form.values, savedValues, saveDraft, clearDraft]);
 
   return (
@@ -49,15 +56,8 @@ const LoadedPersonForm = (props: Props & ReturnType<typeof usePersonDraft>) => {
       {draft && <Notice message={t('form.draftRestored')} />}
       {children}
       {form.submitCount > 0 && !form.isValid && <Notice isError message={t('form.invalid')} />}
-      <ErrorNotice error={saveError} />
-      <Button label={t('common:actions.save')} isLoading={form.isSubmitting} onPress={form.handleSubmit} />
-      {draft && (
-        <Button
-          variant="dangerText"
-          label={t('form.discardDraft')}
-          onPress={() => void clearDraft().then(onDone, setSaveError)}
-        />
-      )}
+      <SubmitButton label={t('common:actions.save')} mutation={{ ...save, error: save.error ?? draftError }} />
+      {draft && <Button variant="dangerText" label={t('form.discardDraft')} onPress={() => void discardDraft()} />}
     </FormikProvider>
   );
 };

@@ -1,5 +1,6 @@
 import { type Pattern, PATTERNS } from '../map/dimensions';
 import { normalizeSearchText } from '../text';
+
 import type { GenogramPerson } from './genogram';
 
 /** A stress pattern or a trait, with the people who have it. `key` is unique and independent of spelling. */

@@ -1,4 +1,5 @@
 import type { ParentType, RelationKind } from '../sync';
+
 import { appendToGroup, findConnectedComponents, getOrThrow } from './collections';
 import { compareByAge, type Genogram, type GenogramPerson, type GenogramRelation } from './genogram';
 

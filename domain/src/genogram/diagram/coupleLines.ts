@@ -1,9 +1,10 @@
 import type { PartnershipStatus } from '../../sync';
 import { getOrThrow } from '../collections';
 import type { Genogram, GenogramPerson } from '../genogram';
-import { getMidpoint, type Interval } from '../geometry';
+import { getMidpoint, type Interval, type Point } from '../geometry';
 import type { Family, Kinship } from '../kinship';
 import { PERSON_BOTTOM } from '../metrics';
+
 import { areSpansOverlapping, assignLaneOffsets, getPortOffset, type Span } from './lanes';
 import { createSlashes, type DiagramLine } from './notation';
 
@@ -70,10 +71,13 @@ export const routeCouples = ({ relations, personById }: Genogram, getBottomPortX
 };
 
 /** `stemX` is where the line to the couple's children starts, if they have any. The slashes avoid it. */
-export const createCoupleLine = (couple: Couple, stemX: number | undefined): DiagramLine => {
-  const { left, right, start, end, y, status, freeInterval } = couple;
+export const getSlashCentre = ({ freeInterval, y }: Couple, stemX: number | undefined): Point => {
   const midpointX = getMidpoint(freeInterval);
-  const slashX = stemX === undefined ? midpointX : (stemX + freeInterval[stemX < midpointX ? 'end' : 'start']) / 2;
+  const x = stemX === undefined ? midpointX : (stemX + freeInterval[stemX < midpointX ? 'end' : 'start']) / 2;
+  return { x, y };
+};
+
+export const createCoupleLine = ({ left, right, start, end, y, status }: Couple, slashCentre: Point): DiagramLine => {
   const bracket = [
     { x: start, y: left.y },
     { x: start, y },
@@ -83,6 +87,6 @@ export const createCoupleLine = (couple: Couple, stemX: number | undefined): Dia
   return {
     style: 'couple',
     personIds: [left.id, right.id],
-    polylines: [bracket, ...createSlashes(status, { x: slashX, y })]
+    polylines: [bracket, ...createSlashes(status, slashCentre)]
   };
 };

@@ -3,6 +3,7 @@ import { createParentRelations, createPerson, createRelation, tidyGenogram } fro
 import { createGenogram } from '../genogram';
 import { getDistance } from '../geometry';
 import { SYMBOL_RADIUS } from '../metrics';
+
 import { createDiagramLines } from './createDiagramLines';
 
 const createTidyDiagram = (names, relations) => {

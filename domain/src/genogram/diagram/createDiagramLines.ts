@@ -1,6 +1,7 @@
 import type { Genogram } from '../genogram';
 import { createKinship, findFamilies } from '../kinship';
-import { createBottomPorts, createCoupleLine, routeCouples } from './coupleLines';
+
+import { type Couple, createBottomPorts, createCoupleLine, getSlashCentre, routeCouples } from './coupleLines';
 import { createDescentLines, routeSiblingBars } from './descentLines';
 import { createEmotionalLines } from './emotionalLines';
 import type { DiagramLine } from './notation';
@@ -13,9 +14,10 @@ export const createDiagramLines = (genogram: Genogram): DiagramLine[] => {
   const couples = routeCouples(genogram, getBottomPortX);
   const siblingBars = routeSiblingBars(families, couples, getBottomPortX);
   const stemXByCouple = new Map(siblingBars.flatMap(({ stems }) => stems).map(({ couple, x }) => [couple, x]));
+  const findSlashCentre = (couple: Couple) => getSlashCentre(couple, stemXByCouple.get(couple));
   return [
     ...siblingBars.flatMap(createDescentLines),
-    ...couples.map((couple) => createCoupleLine(couple, stemXByCouple.get(couple))),
-    ...createEmotionalLines(genogram)
+    ...couples.map((couple) => createCoupleLine(couple, findSlashCentre(couple))),
+    ...createEmotionalLines(genogram, couples.filter(({ status }) => status !== 'together').map(findSlashCentre))
   ];
 };

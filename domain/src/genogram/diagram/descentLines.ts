@@ -4,6 +4,7 @@ import type { GenogramPerson } from '../genogram';
 import { getExtent, getMean, getMidpoint, type Point } from '../geometry';
 import { type Family, type FamilyChild, getFamilyChildren } from '../kinship';
 import { GRID_SIZE, PERSON_TOP } from '../metrics';
+
 import type { Couple, GetBottomPortX } from './coupleLines';
 import { areSpansOverlapping, assignLaneOffsets, getPortOffset, type Span } from './lanes';
 import type { DiagramLine, Polyline } from './notation';
@@ -22,7 +23,9 @@ const getOriginX = (family: Family): number =>
 /** Prefers a point directly above a child, which saves two bends. */
 const getCoupleStemX = ({ freeInterval }: Couple, childPorts: ChildPort[]): number => {
   const isUnderCouple = ({ x }: Point) => x >= freeInterval.start + STEM_MARGIN && x <= freeInterval.end - STEM_MARGIN;
-  return childPorts.find(isUnderCouple)?.x ?? getMidpoint(freeInterval);
+  const midpointX = getMidpoint(freeInterval);
+  const isNearMidpoint = ({ x }: Point) => Math.abs(x - midpointX) <= STEM_MARGIN;
+  return childPorts.find(childPorts.length === 1 ? isUnderCouple : isNearMidpoint)?.x ?? midpointX;
 };
 
 /** Returns how many lines cross if `upper` runs above `lower`. */

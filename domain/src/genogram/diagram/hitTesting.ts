@@ -1,5 +1,6 @@
 import { getExtent, type Point, type Rectangle } from '../geometry';
 import { COLUMN_WIDTH, PERSON_BOTTOM, PERSON_TOP } from '../metrics';
+
 import type { DiagramLine } from './notation';
 
 /** Returns the target nearest to `point` within `radius`. It is a worklet because gestures call it on the UI thread. */

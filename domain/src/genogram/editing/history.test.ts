@@ -1,6 +1,7 @@
 import { createPerson, createRelation } from '@/test/support/genogramFixtures';
 
 import { createGenogram } from '../genogram';
+
 import { createMoveEdit, invertEdit, omitDanglingRelations } from './edit';
 import { EMPTY_EDIT_HISTORY, recordEdit, recordHistoryStep } from './history';
 

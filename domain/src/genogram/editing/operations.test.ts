@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-
 import fc from 'fast-check';
-
 import { createPerson, createRandomFamily, tidyGenogram } from '@/test/support/genogramFixtures';
 
 import { createGenogram } from '../genogram';
 import { RELATIVE_ROLES } from '../kinship';
 import { COLUMN_WIDTH, PERSON_BOTTOM, PERSON_TOP, ROW_HEIGHT } from '../metrics';
+
 import { createTidyEdit, previewEdit } from './edit';
 import { createAddPersonEdit, createUpdatePersonEdit } from './operations';
 import { toPersonDetails, toPersonFormValues } from './personForm';

@@ -3,6 +3,7 @@ import type { Genogram, GenogramPerson, PersonDetails } from '../genogram';
 import { getMean, type Point, snapToGrid } from '../geometry';
 import type { RelativeRole } from '../kinship';
 import { findFreePosition, placeRelative } from '../layout/placeRelative';
+
 import { type GenogramEdit, type PersonPatch, preserveTidyLayout } from './edit';
 import { createRelationData, type RelationChoice } from './relations';
 

@@ -2,6 +2,7 @@ import { createParentRelations, createPerson, createRelation } from '@/test/supp
 
 import { createGenogram } from '../genogram';
 import { createKinship } from '../kinship';
+
 import { suggestLinks } from './relations';
 
 const listDefaultLinks = (relations, role, parentType = 'birth') => {

@@ -2,6 +2,7 @@ import { appendToGroup, findConnectedComponents, getAdjacentPairs, getOrThrow } 
 import { type Genogram, type GenogramPerson, UNKNOWN_YEAR } from '../genogram';
 import { getMean } from '../geometry';
 import { createKinship, findFamilies, getFamilyChildren, type Kinship } from '../kinship';
+
 import { assignGenerations } from './generations';
 
 /** Partners and co-parents in consecutive columns of one row. `column` is that of the member with offset 0. */
@@ -26,10 +27,17 @@ const orderPartners = (people: GenogramPerson[], getPartners: GetPartners, kinsh
     const birthYears = kinship.getRelatives(person, 'child').flatMap(({ birthYear }) => birthYear ?? []);
     return birthYears.length > 0 ? getMean(birthYears) : UNKNOWN_YEAR;
   };
+  // -1 for the oldest of several siblings and 1 for the youngest. Their partner goes on that side.
+  const getOutwardDirection = (person: GenogramPerson) => {
+    const siblings = kinship.getRelatives(person, 'parent').flatMap((parent) => kinship.getRelatives(parent, 'child'));
+    const birthYears = siblings.flatMap(({ birthYear }) => birthYear ?? []);
+    return Number(person.birthYear === Math.max(...birthYears)) - Number(person.birthYear === Math.min(...birthYears));
+  };
   const comparePartners = (left: GenogramPerson, right: GenogramPerson) =>
     getPartners(left).length - getPartners(right).length ||
     getMeanChildBirthYear(left) - getMeanChildBirthYear(right) ||
-    Number(right.gender === 'male') - Number(left.gender === 'male');
+    Number(right.gender === 'male') - Number(left.gender === 'male') ||
+    getOutwardDirection(right) - getOutwardDirection(left);
 
   const orderedPeople = new Set<GenogramPerson>();
   const visitPerson = (person: GenogramPerson) => {

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-
 import {
   createParentRelations,
   createPerson,
@@ -15,6 +14,7 @@ import { createTidyEdit } from '../editing/edit';
 import { createGenogram } from '../genogram';
 import { createKinship, findFamilies, getFamilyChildren } from '../kinship';
 import { COLUMN_WIDTH, ROW_HEIGHT } from '../metrics';
+
 import { computeLayout } from './computeLayout';
 
 const getPositions = (people, relations) => Object.fromEntries(computeLayout(createGenogram(people, relations)));

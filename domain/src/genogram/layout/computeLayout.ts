@@ -2,12 +2,10 @@ import { appendToGroup, findConnectedComponents } from '../collections';
 import type { Genogram } from '../genogram';
 import { getExtent, type Point, snapToGrid } from '../geometry';
 import { COLUMN_WIDTH, ROW_HEIGHT } from '../metrics';
+
+import { alignRows } from './alignRows';
 import { type Block, createBlocks } from './blocks';
 import { orderRows } from './orderRows';
-import { placeRow } from './placeRow';
-import { getColumnOverChildren, getColumnUnderParents } from './targetColumns';
-
-const ALIGNMENT_SWEEP_COUNT = 12;
 
 const getRelatedBlocks = ({ members }: Block): Block[] =>
   members
@@ -19,13 +17,6 @@ const groupIntoRows = (blocks: Block[]): Block[][] => {
   const rowByGeneration = new Map<number, Block[]>();
   blocks.forEach((block) => appendToGroup(rowByGeneration, block.generation, block));
   return [...rowByGeneration].sort(([left], [right]) => left - right).map(([, row]) => row);
-};
-
-const alignRows = (rows: Block[][]): void => {
-  for (let sweepIndex = 0; sweepIndex < ALIGNMENT_SWEEP_COUNT; sweepIndex++) {
-    rows.forEach((row) => placeRow(row, getColumnUnderParents));
-    [...rows].reverse().forEach((row) => placeRow(row, getColumnOverChildren));
-  }
 };
 
 /** Returns positions whose lowest x is `startX` and whose lowest y is 0. */

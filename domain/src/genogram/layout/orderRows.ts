@@ -1,4 +1,5 @@
 import { getMean } from '../geometry';
+
 import type { Block, BlockMember } from './blocks';
 import { placeRow } from './placeRow';
 import { getColumnOverChildren, getParentsColumn } from './targetColumns';

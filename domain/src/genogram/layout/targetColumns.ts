@@ -1,4 +1,5 @@
 import { getExtent, getMean, getMidpoint } from '../geometry';
+
 import { type Block, getMemberColumn, type LayoutFamily } from './blocks';
 
 const getChildrenColumn = ({ children }: LayoutFamily): number => getMidpoint(getExtent(children.map(getMemberColumn)));
@@ -13,17 +14,22 @@ export const getParentsColumn = (family: LayoutFamily): number => {
   return getMemberColumn(outer) + Math.sign(shared.offset - outer.offset) / 2;
 };
 
-/** Returns how far the parents are to the right of their children, on average over the families of `block`. */
-const getMeanMisalignment = (block: Block, familiesKey: 'familiesAsChild' | 'familiesAsParent'): number => {
-  const misalignments: number[] = [];
-  for (const member of block.members) {
-    for (const family of member[familiesKey]) misalignments.push(getParentsColumn(family) - getChildrenColumn(family));
-  }
-  return misalignments.length > 0 ? getMean(misalignments) : 0;
+const shiftColumn = ({ column }: Block, shifts: number[]): number => column + (shifts.length > 0 ? getMean(shifts) : 0);
+
+/** `spacingFactor` scales the distances between siblings: 1 keeps them, and less pulls the siblings together. */
+export const getColumnUnderParents = (block: Block, spacingFactor: number): number => {
+  const shifts = block.members.flatMap((member) =>
+    member.familiesAsChild.map((family) => {
+      const column = getMemberColumn(member);
+      return getParentsColumn(family) + (column - getChildrenColumn(family)) * spacingFactor - column;
+    })
+  );
+  return shiftColumn(block, shifts);
 };
 
-export const getColumnUnderParents = (block: Block): number =>
-  block.column + getMeanMisalignment(block, 'familiesAsChild');
-
-export const getColumnOverChildren = (block: Block): number =>
-  block.column - getMeanMisalignment(block, 'familiesAsParent');
+export const getColumnOverChildren = (block: Block): number => {
+  const shifts = block.members.flatMap(({ familiesAsParent }) =>
+    familiesAsParent.map((family) => getChildrenColumn(family) - getParentsColumn(family))
+  );
+  return shiftColumn(block, shifts);
+};
