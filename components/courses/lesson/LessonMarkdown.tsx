@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Dialogue, parseDialogue } from './Dialogue';
 
 // Any other syntax stays literal text: a lesson can load no remote image and open no link.
+// markdown-it imports Node's punycode module, which the package of that name provides in the app.
 const PARSER = MarkdownIt('zero').enable(['heading', 'blockquote', 'list', 'emphasis', 'escape', 'newline']);
 
 const isHeading = ({ type }: ASTNode) => type.startsWith('heading');
