@@ -10,9 +10,11 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 export const useAppleSignIn = () => {
   const locale = useLocale();
   const providers = useQuery({ queryKey: ['signInProviders'], queryFn: fetchSignInProviders });
+  const redirectUri = makeRedirectUri({ scheme: 'leeward', path: 'welcome' });
   const [authRequest, , openBrowser] = useAuthRequest(
-    { clientId: 'leeward', redirectUri: makeRedirectUri({ scheme: 'leeward', path: 'welcome' }), usePKCE: true },
-    { authorizationEndpoint: getAppleAuthorizationUrl() }
+    { clientId: 'leeward', redirectUri, usePKCE: true },
+    // The API URL of a web build may be relative to its origin.
+    { authorizationEndpoint: new URL(getAppleAuthorizationUrl(), redirectUri).href }
   );
 
   const signIn = useMutation({
