@@ -23,7 +23,7 @@ const MAX_CLOCK_SAMPLE_DURATION_MS = 30_000;
 type SyncExchange = { request: SyncRequest; response: SyncResponse; sentAtMs: number; receivedAtMs: number };
 
 /** Returns the changes to send, oldest first, so that the server's write order follows the edit order. */
-export const listSendableChanges = (records: DeviceRecord[]): RecordChange[] => {
+const listSendableChanges = (records: DeviceRecord[]): RecordChange[] => {
   const changes = records.flatMap(({ unsent }) => (unsent && !unsent.refusalCode ? unsent.change : []));
   return sortWrites(changes.sort((left, right) => Date.parse(left.updatedAt) - Date.parse(right.updatedAt)));
 };

@@ -8,7 +8,7 @@ import type {
   SyncedRecord
 } from '@leeward/domain';
 
-export type UnsentChange = {
+type UnsentChange = {
   change: RecordChange;
   /** Set once the server has refused `change`, which is then not sent until the user edits or retries it. */
   refusalCode: RefusalCode | null;

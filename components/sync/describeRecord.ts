@@ -53,6 +53,9 @@ export const describeRecord = (record: RecordWrite): RecordField[] =>
     .filter(([, value]) => value)
     .map(([key, value]) => ({
       key,
-      label: i18n.t(`fields.${record.kind === 'lessonProgress' ? 'answer' : key}`, { ns: 'sync', defaultValue: key }),
+      label: i18n.t(`fields.${record.kind === 'lessonProgress' ? 'answer' : key}`, {
+        ns: ['sync', 'journal'],
+        defaultValue: key
+      }),
       text: String(value)
     }));

@@ -1,4 +1,4 @@
-export type StorageEntry = readonly [key: string, value: string];
+type StorageEntry = readonly [key: string, value: string];
 
 export type KeyValueStorage = {
   getItem: (key: string) => Promise<string | null>;

@@ -8,7 +8,7 @@ export const GENOGRAM_KINDS: RecordKind[] = ['genogramPerson', 'genogramRelation
 type RelationEdge = Pick<GenogramRelationData, 'fromId' | 'toId' | 'kind'>;
 
 /** The people and relations that are not deleted. `relations` is keyed by record id. */
-export type GenogramGraph = { personIds: Set<string>; relations: Map<string, RelationEdge> };
+type GenogramGraph = { personIds: Set<string>; relations: Map<string, RelationEdge> };
 
 const isSameEdge = (left: RelationEdge, right: RelationEdge): boolean => {
   if (left.kind !== right.kind) return false;

@@ -17,7 +17,7 @@ export type PartStamps = Record<string, string>;
 /** The successive edits of one record on one device, up to the server's acknowledgement of the last one. */
 export type EditSeries = { id: string; index: number };
 
-export type SyncChange = RecordReference & {
+type SyncChange = RecordReference & {
   changeId: string;
   updatedAt: string;
   /** `updatedAt` of the stored version that the change started from, or null. */

@@ -6,7 +6,7 @@ export type GenogramViolationCode =
 
 export type RefusalCode = ValidationCode | GenogramViolationCode | 'unknown_kind';
 
-export type RecordErrorCode = RefusalCode | 'storage_full' | 'storage_failed' | 'signed_out';
+type RecordErrorCode = RefusalCode | 'storage_full' | 'storage_failed' | 'signed_out';
 
 /** yup's default messages quote the value, so any message that is not a code is replaced. */
 export const toValidationCode = (message: string): ValidationCode =>

@@ -73,7 +73,11 @@ const prepareListRecords = (database: Database) => {
 
 /** The queries of the two most frequent requests: an idle sync and the save of one record. */
 export const prepareSyncQueries = (database: Database) => ({
-  findCounter: database.select(counterColumns).from(syncCounters).where(isUserCounter).prepare('find_sync_counter'),
+  selectCounters: database
+    .select({ userId: syncCounters.userId, counter: counterColumns })
+    .from(syncCounters)
+    .where(sql`${syncCounters.userId} = any(${placeholder('userIds')})`)
+    .prepare('select_sync_counters'),
   findRecord: database
     .select({ sequence: records.sequence, sealedRecord: records.sealedRecord })
     .from(records)

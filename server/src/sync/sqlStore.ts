@@ -1,8 +1,9 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { type ServerRecord, toSyncedRecord } from '@leeward/domain';
 
+import type { Sealer } from '../crypto/sealer';
 import { type Database, runTransaction, type Transaction } from '../database/connection';
-import type { SqlContext } from '../database/sqlContext';
+import { createBatchedLookup } from '../database/createBatchedLookup';
 
 import { counterColumns, prepareSyncQueries, recordUpsert } from './preparedQueries';
 import { records, syncCounters } from './schema';
@@ -37,8 +38,12 @@ const selectSealedRecords = (transaction: Transaction, userId: string, { referen
     .unionAll(selectRecords(inArray(records.kind, kinds), eq(records.isDeleted, false)));
 };
 
-export const createSqlSyncStore = ({ database, sealer }: SqlContext): SyncStore => {
+export const createSqlSyncStore = (database: Database, sealer: Sealer): SyncStore => {
   const queries = prepareSyncQueries(database);
+  const findCounterRow = createBatchedLookup(
+    (userIds) => queries.selectCounters.execute({ userIds }),
+    ({ userId }) => userId
+  );
 
   const toRow = (userId: string, record: ServerRecord) => ({
     userId,
@@ -52,10 +57,7 @@ export const createSqlSyncStore = ({ database, sealer }: SqlContext): SyncStore 
     rows.flatMap(({ sealedRecord }) => (sealedRecord ? sealer.unseal<ServerRecord>(sealedRecord, userId) : []));
 
   return {
-    getCounter: async (userId) => {
-      const [counter] = await queries.findCounter.execute({ userId });
-      return counter ?? raiseCounter(database, userId, 0);
-    },
+    getCounter: async (userId) => (await findCounterRow(userId))?.counter ?? raiseCounter(database, userId, 0),
 
     findRecord: async (userId, { kind, id }) => {
       const [row] = await queries.findRecord.execute({ userId, kind, id });

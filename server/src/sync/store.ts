@@ -12,7 +12,7 @@ export type SequenceRange = { after: number; upTo: number };
 export type SequencedRecord = { sequence: number; record: ServerRecord };
 
 /** `nextUpTo` is the upper bound of the next page, or null after the last page. */
-export type RecordPage = { records: ServerRecord[]; nextUpTo: number | null };
+type RecordPage = { records: ServerRecord[]; nextUpTo: number | null };
 
 /** Selects the records of `references`, tombstones included, and every live record of `kinds`. */
 export type RecordSelection = { references: RecordReference[]; kinds: RecordKind[] };

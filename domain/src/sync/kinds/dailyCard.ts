@@ -1,4 +1,4 @@
-import { type InferType, object, string } from 'yup';
+import { object, string } from 'yup';
 
 import { flagSchema, idSchema } from '../fieldSchemas';
 
@@ -11,5 +11,3 @@ export const dailyCardSchema = object({
   contentItemId: idSchema.required('required'),
   savedByUser: flagSchema
 });
-
-export type DailyCardData = InferType<typeof dailyCardSchema>;

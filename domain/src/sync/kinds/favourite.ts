@@ -1,4 +1,4 @@
-import { type InferType, object } from 'yup';
+import { object } from 'yup';
 
 import { idSchema, timestampSchema } from '../fieldSchemas';
 
@@ -7,5 +7,3 @@ export const favouriteSchema = object({
   contentItemId: idSchema.required('required'),
   addedAt: timestampSchema.required('required')
 });
-
-export type FavouriteData = InferType<typeof favouriteSchema>;

@@ -14,8 +14,8 @@ export const GENDERS = ['female', 'male', 'other'] as const;
 export type Gender = (typeof GENDERS)[number];
 
 export const PERSON_NAME_LIMIT = 60;
-export const TRAIT_LIMIT = 60;
-export const MAX_TRAIT_COUNT = 30;
+const TRAIT_LIMIT = 60;
+const MAX_TRAIT_COUNT = 30;
 const MAX_COORDINATE = 1_000_000;
 
 const yearSchema = createIntegerSchema(1000, 2200).nullable().default(null);
