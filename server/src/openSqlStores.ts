@@ -39,7 +39,7 @@ export const openSqlStores = async (databaseUrl: string, dataKeys: DataKeys): Pr
     purchases: createSqlPurchaseStore(database),
     rateLimits: createSqlRateLimitStore(database),
     sessions: createSqlSessionStore(database),
-    sync: createSqlSyncStore({ database, sealer }),
+    sync: createSqlSyncStore(database, sealer),
     users: createSqlUserStore(database),
     checkHealth: async () => {
       await database.execute('select 1');

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { extractCode } from '../../dev/server/extractCode';
 import { startMailSink } from '../../dev/server/mailSink';
 import { runWithClient } from '../../dev/server/postgres';
+import { readCatalogueDirectory } from '../../server/src/catalogue/files';
+import { CONTENT_DIRECTORY } from '../../server/src/paths';
 
 import { startDatabaseProxy } from './support/databaseProxy';
 import { createJournalChange } from './support/populateAccount';
-import { buildReleaseServer, runAdminCommand, startReleaseServer } from './support/serverProcess';
+import { buildReleaseServer, RELEASE_PUBLIC_URL, runAdminCommand, startReleaseServer } from './support/serverProcess';
 import { createSyncClient } from './support/syncClient';
 import { createTestDatabase, queryDatabase } from './support/testDatabase';
 
@@ -121,6 +124,26 @@ describe('startup', () => {
     databaseProxy.disconnect();
     await expect(startInstance()).rejects.toThrow(/^Exit code 1: Cannot connect to PostgreSQL .* DATABASE_URL\.\n$/);
   });
+});
+
+test('serves the media, timeline and cover of every shipped item', async () => {
+  const { token, user } = await registerAccount();
+  await queryDatabase(database.url, "update users set premium_expires_at = now() + '1 day' where id = $1", [user.id]);
+  const send = (method, url) => instances[0].request(method, url.replace(RELEASE_PUBLIC_URL, ''), { token });
+  const shippedItems = await readCatalogueDirectory(path.join(CONTENT_DIRECTORY, 'rendered'));
+  const listedItems = (await send('GET', '/content')).body.items.filter(({ mediaKey }) => mediaKey);
+
+  const urls = listedItems.map(({ coverUrl }) => coverUrl);
+  for (const { id, translations } of shippedItems) {
+    urls.push(`/content/${id}/timeline?locale=es`);
+    for (const mediaKey of new Set([translations.en.mediaKey, translations.es.mediaKey])) {
+      urls.push((await send('GET', `/media/${mediaKey}`)).body.url);
+    }
+  }
+  const responses = await Promise.all(urls.map((url) => send('HEAD', url)));
+
+  expect(listedItems).toHaveLength(shippedItems.filter(({ isLessonVideo }) => !isLessonVideo).length);
+  expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([200]));
 });
 
 describe('two instances', () => {

@@ -1,4 +1,6 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { DEV_SETTINGS } from '../../dev/server/devSettings';
 import { resealDatabase } from '../../server/src/crypto/resealDatabase';
@@ -7,9 +9,9 @@ import { openSqlStores } from '../../server/src/openSqlStores';
 
 import { setUpTestServer } from './support/describeApi';
 import { setUpFixtureContent } from './support/fixtureContent';
-import { createPopulatedAccount, fetchUserData, PRIVATE_TEXT } from './support/populateAccount';
-import { startTestServer } from './support/startTestServer';
-import { createTestDatabase } from './support/testDatabase';
+import { createPopulatedAccount, fetchUserData, PRIVATE_NAME, PRIVATE_TEXT } from './support/populateAccount';
+import { startTestServer, TEST_PASSWORD } from './support/startTestServer';
+import { createTestDatabase, queryDatabase } from './support/testDatabase';
 
 const [ORIGINAL_KEY] = DEV_SETTINGS.dataKeys;
 const NEW_KEY = Buffer.alloc(32, 7);
@@ -19,13 +21,16 @@ afterEach(async () => {
   for (const runCleanup of cleanupSteps.splice(0).reverse()) await runCleanup();
 });
 
-const restoreDump = async (dump) => {
+const createEmptyDatabase = async () => {
   const database = await createTestDatabase({ isEmpty: true });
   cleanupSteps.push(database.drop);
-  execFileSync('psql', ['--no-psqlrc', '--single-transaction', '--set=ON_ERROR_STOP=1', '--file=-', database.url], {
-    input: dump
-  });
   return database.url;
+};
+
+const restoreDump = async (dump) => {
+  const databaseUrl = await createEmptyDatabase();
+  execFileSync('pg_restore', ['--single-transaction', `--dbname=${databaseUrl}`], { input: dump });
+  return databaseUrl;
 };
 
 const startServer = async (databaseUrl, dataKeys) => {
@@ -43,16 +48,17 @@ describe('a database dump', () => {
   beforeAll(async () => {
     account = await createPopulatedAccount(originalServer);
     userData = await fetchUserData(originalServer, account.token);
-    dump = execFileSync('pg_dump', [originalServer.databaseUrl], { encoding: 'utf8' });
+    dump = execFileSync('pg_dump', ['--format=custom', originalServer.databaseUrl]);
   });
 
   test('holds no readable record, map or credential', () => {
     const refreshTokens = originalServer.appleIssuer.activeRefreshTokens.keys();
     const secrets = [PRIVATE_TEXT, 'dominantPattern', account.password, account.token, ...refreshTokens];
     const encodedSecrets = secrets.flatMap((secret) => [secret, Buffer.from(secret).toString('hex')]);
+    const dumpText = execFileSync('pg_restore', ['--file=-'], { input: dump, encoding: 'utf8' });
 
-    expect(dump).toContain(account.user.id);
-    expect(encodedSecrets.filter((secret) => dump.includes(secret))).toEqual([]);
+    expect(dumpText).toContain(account.user.id);
+    expect(encodedSecrets.filter((secret) => dumpText.includes(secret))).toEqual([]);
   });
 
   test('restores everything with its key', async () => {
@@ -75,5 +81,25 @@ describe('a database dump', () => {
     await resealDatabase(database, [NEW_KEY, ORIGINAL_KEY]).finally(() => database.$client.end());
 
     expect(await fetchUserData(await startServer(databaseUrl, [NEW_KEY]), account.token)).toEqual(userData);
+  });
+});
+
+test('the first stored format still migrates and reads', async () => {
+  const databaseUrl = await createEmptyDatabase();
+  await queryDatabase(databaseUrl, readFileSync(path.join(__dirname, 'fixtures/stored-format-1.sql'), 'utf8'));
+  const server = await startServer(databaseUrl, [ORIGINAL_KEY]);
+  const { body } = await server.request('POST', '/auth/login', {
+    body: { email: 'stored@example.com', password: TEST_PASSWORD }
+  });
+
+  expect(await fetchUserData(server, body.token)).toMatchObject({
+    user: { displayName: PRIVATE_NAME, premiumExpiresAt: expect.any(String) },
+    appleUserIds: [expect.any(String)],
+    maps: [{ patternScores: { fawn: 100 }, dominantPattern: 'fawn', techniqueIds: ['first-aid', 'free', 'sound'] }],
+    records: [
+      { kind: 'journalEntry', data: { situation: PRIVATE_TEXT } },
+      { kind: 'genogramPerson', data: { name: PRIVATE_TEXT } },
+      { kind: 'questionnaireAttempt', data: { status: 'submitted' } }
+    ]
   });
 });

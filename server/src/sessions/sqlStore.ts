@@ -1,28 +1,29 @@
 import { and, eq, isNotNull, lte, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
+import { createBatchedLookup } from '../database/createBatchedLookup';
 import { users } from '../users/schema';
 
 import { sessions } from './schema';
 import type { SessionStore } from './store';
 
 export const createSqlSessionStore = (database: Database): SessionStore => {
-  // Prepared, because it runs on every authenticated request.
-  const findSessionQuery = database
-    .select({ expiresAt: sessions.expiresAt, user: users })
+  // Prepared and batched, because it runs on every authenticated request.
+  const selectSessionsQuery = database
+    .select({ tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt, user: users })
     .from(sessions)
     .leftJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .prepare('select_sessions');
 
   return {
     insert: async (session) => {
       await database.insert(sessions).values(session);
     },
-    find: async (tokenHash) => {
-      const [session] = await findSessionQuery.execute({ tokenHash });
-      return session;
-    },
+    find: createBatchedLookup(
+      (tokenHashes) => selectSessionsQuery.execute({ tokenHashes }),
+      ({ tokenHash }) => tokenHash
+    ),
     renew: async (tokenHash, expiresAt) => {
       await database.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
     },

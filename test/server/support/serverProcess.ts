@@ -9,13 +9,14 @@ import { DEV_SETTINGS } from '../../../dev/server/devSettings';
 import { type RequestOptions, sendRequest } from './sendRequest';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../../server');
+export const RELEASE_PUBLIC_URL = 'https://api.example';
 
 export const buildReleaseServer = () => execFileSync('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY });
 
 const createReleaseEnvironment = (settings: Record<string, string>) => ({
   LISTEN_HOST: '127.0.0.1',
   PORT: '0',
-  PUBLIC_URL: 'https://api.example',
+  PUBLIC_URL: RELEASE_PUBLIC_URL,
   MAIL_FROM: 'hello@example.com',
   DATA_KEY: DEV_SETTINGS.dataKeys[0].toString('base64'),
   ...settings
