@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Constants from 'expo-constants';
 import { Button } from '@/components/ui/Button';
-import { NightScene } from '@/components/ui/NightScene';
+import { SceneBanner } from '@/components/ui/SceneBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import voiceIcon from '@iconify-icons/mdi/account-voice';
@@ -13,7 +12,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { TopicCard } from './TopicCard';
 
-const MOON = { xPercent: 82, yPercent: 30, radius: 14 };
 const TOPICS = [
   { key: 'disclaimer', icon: heartIcon },
   { key: 'texts', icon: textIcon },
@@ -25,11 +23,7 @@ export const AboutScreen = () => {
   const navigation = useNavigation();
   return (
     <Screen title={t('about.title')}>
-      <View className="min-h-40 justify-end overflow-hidden rounded-card p-4">
-        <NightScene sky="deep" moon={MOON} />
-        <Text variant="title">{t('common:appName')}</Text>
-        <Text variant="quote">{t('about.meaning')}</Text>
-      </View>
+      <SceneBanner sky="deep" title={t('common:appName')} message={t('about.meaning')} />
       {TOPICS.map(({ key, icon }) => (
         <TopicCard key={key} icon={icon} title={t(`about.${key}.title`)} text={t(`about.${key}.text`)} />
       ))}

@@ -4,7 +4,8 @@ import { parse } from 'yaml';
 
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
-import { createMap, DAY_MS } from './support/maps';
+import { DAY_MS } from '../../server/src/clock';
+import { createMap } from '../server/support/createMap';
 import { openSignedIn } from './support/session';
 
 const QUESTIONS = parse(readFileSync('content/questions.yaml', 'utf8'));

@@ -1,1 +1,2 @@
-export {};
+export * from './inviteCode';
+export * from './types';

@@ -1,3 +1,24 @@
-import type { CompassStore } from './store';
+import path from 'node:path';
+import { LOCALES } from '@leeward/domain';
 
-export const loadCompassCatalogue = async (_store: CompassStore, _contentDirectory: string): Promise<void> => {};
+import { type LocalizedText, readCatalogueList } from '../catalogue/files';
+
+import type { CompassStore, StoredTip } from './store';
+
+type TipSource = Pick<StoredTip, 'patternA' | 'patternB' | 'kind'> & { title: LocalizedText; text: LocalizedText };
+
+const convertTip = ({ patternA, patternB, kind, title, text }: TipSource): StoredTip[] =>
+  LOCALES.map((locale) => ({
+    id: [patternA, patternB, kind, locale].join('-'),
+    patternA,
+    patternB,
+    kind,
+    locale,
+    title: title[locale],
+    text: text[locale]
+  }));
+
+export const loadCompassCatalogue = async (store: CompassStore, contentDirectory: string): Promise<void> => {
+  const sources = await readCatalogueList<TipSource>(path.join(contentDirectory, 'compass-tips.yaml'));
+  await store.addCatalogueTips(sources.flatMap(convertTip));
+};

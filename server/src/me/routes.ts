@@ -3,6 +3,7 @@ import { Type } from '@sinclair/typebox';
 
 import { queueAppleRevocations, sendAppleRevocations } from '../apple/revocation';
 import { HOUR_MS } from '../clock';
+import { exportCompassData } from '../compass/exportCompassData';
 import type { ServerContext } from '../context';
 import type { App } from '../http/app';
 import { parseInput } from '../http/parseInput';
@@ -62,7 +63,7 @@ export const registerMeRoutes = (app: App, context: ServerContext): void => {
       appleUserIds: appleAccounts.map(({ subject }) => subject),
       maps: await stores.maps.listByUser(user.id),
       ...(await stores.sync.exportUserData(user.id)),
-      ...(await stores.compass.exportUserData(user.id)),
+      ...(await exportCompassData(stores.compass, user.id)),
       ...(await stores.purchases.exportUserData(user.id))
     };
   });

@@ -19,3 +19,15 @@ export const openSignedIn = async (page: Page, { token, user }, path = '/') => {
   );
   await page.goto(path);
 };
+
+export const registerFromWelcome = async (page: Page, server, email: string) => {
+  await page.getByRole('button', { name: 'Continue with e-mail' }).click();
+  await page.getByRole('button', { name: 'Create an account' }).click();
+  await page.getByRole('textbox', { name: 'Your name' }).fill('New User');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await page.getByRole('textbox', { name: 'Password' }).fill('quiet harbour lantern');
+  await page.getByRole('button', { name: 'Create account' }).click();
+  await page.getByRole('heading', { name: 'Check your e-mail' }).waitFor();
+  await page.getByRole('textbox', { name: 'Six-digit code' }).fill(server.mailbox.getLatestCode(email));
+  await page.getByRole('button', { name: 'Confirm' }).click();
+};

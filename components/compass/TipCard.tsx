@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { CompassTip } from '@leeward/domain';
+
+export const TipCard = ({ tip: { kind, title, text }, partnerName }: { tip: CompassTip; partnerName: string }) => {
+  const { t } = useTranslation('compass');
+
+  if (kind === 'phrase') {
+    return (
+      <Card tint="sea" className="gap-1.5">
+        <Text variant="overline" color="sea">
+          {t('tips.phrase')}
+        </Text>
+        <Text variant="quote">{t('quotation', { text })}</Text>
+        <Text variant="small" color="mist">
+          {title}
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <Card className="gap-1">
+      {kind !== 'loop' && (
+        <Text variant="overline" color={kind === 'self' ? 'lamp' : 'freeze'}>
+          {t(`tips.${kind}`, { name: partnerName })}
+        </Text>
+      )}
+      <Text variant="heading">{title}</Text>
+      <Text color="mist">{text}</Text>
+    </Card>
+  );
+};
