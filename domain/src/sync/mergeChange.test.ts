@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { createChange, createStamp } from '../../../test/server/support/syncClient';
-import { createEntryData } from '../../../test/support/recordFixtures';
+import { createEntryData, createPersonData } from '../../../test/support/recordFixtures';
 
 import { applyChanges } from './applyChanges';
 import { mergeChange } from './mergeChange';
@@ -68,4 +68,15 @@ it('refuses a change whose answers exceed the limit once merged', () => {
   };
   const { refused } = applyChanges([], [createAnswersChange('a'), createAnswersChange('b')], randomUUID);
   expect(refused).toMatchObject([{ code: 'too_many' }]);
+});
+
+it('lets any edit replace the unedited parts of a record that a move created after a restore', () => {
+  const createPersonChange = (data, overrides) =>
+    parseChange(createChange('genogramPerson', 'person', createPersonData(data), overrides), Infinity);
+  const move = { updatedAt: createStamp(9), baseUpdatedAt: createStamp(5), partStamps: { 'field:x': createStamp(9) } };
+  const record = mergeChanges([
+    createPersonChange({ notes: 'Outdated', x: 50 }, move),
+    createPersonChange({ notes: 'Current' }, { updatedAt: createStamp(3) })
+  ]);
+  expect(record.data).toMatchObject({ notes: 'Current', x: 50 });
 });

@@ -11,9 +11,10 @@ import {
   splitParts,
   stampAllParts
 } from './recordParts';
-import { advanceStamp, getLatestStamp } from './stamps';
+import { advanceStamp, getLatestStamp, toStamp } from './stamps';
 
 const MAX_APPLIED_SERIES_COUNT = 20;
+const OLDEST_STAMP = toStamp(0);
 
 /** A record as the server stores it. `data` is null in a tombstone. */
 export type ServerRecord = RecordReference & {
@@ -88,11 +89,11 @@ const resolveParts = (stored: ServerRecord, change: RecordChange, isConflict: bo
 };
 
 const createRecord = (change: RecordChange): ServerRecord => {
-  const { kind, id, updatedAt, baseUpdatedAt, data, series } = change;
-  // After a restore from backup, a change to some parts can arrive for a record that is no longer stored.
-  const uneditedStamp = baseUpdatedAt !== null && baseUpdatedAt < updatedAt ? baseUpdatedAt : updatedAt;
-  const partStamps = stampAllParts(kind, data, uneditedStamp);
-  for (const name of Object.keys(partStamps)) partStamps[name] = change.partStamps[name] ?? uneditedStamp;
+  const { kind, id, updatedAt, data, series } = change;
+  // After a restore from backup, a change to some parts can arrive for a record that is no longer stored. The age of
+  // its other parts is unknown, so any stamped version of them wins.
+  const partStamps = stampAllParts(kind, data, OLDEST_STAMP);
+  for (const name of Object.keys(partStamps)) partStamps[name] = change.partStamps[name] ?? OLDEST_STAMP;
   const earlierVersions = updateEarlierVersions([], change, data);
   return { kind, id, updatedAt, data, partStamps, earlierVersions, appliedSeries: [series], authorSeriesId: series.id };
 };
