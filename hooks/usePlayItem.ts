@@ -10,7 +10,7 @@ import { useIsPremium } from './useEntitlement';
 /** Offline, a download in another language or from an older recording is better than none. */
 const getPlayableVersion = (item: ContentItem): ContentItem => {
   const download = useDownloadStore.getState().downloads[item.id];
-  const isSubstitute = download && download.localUri !== item.mediaKey && !useNetworkStore.getState().isOnline;
+  const isSubstitute = download && download.item.mediaKey !== item.mediaKey && !useNetworkStore.getState().isOnline;
   return isSubstitute ? download.item : item;
 };
 

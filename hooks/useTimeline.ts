@@ -16,7 +16,7 @@ const findBundledTimeline = ({ locale, mediaKey }: ContentItem) =>
 export const useTimeline = (item: ContentItem) => {
   const bundledTimeline = findBundledTimeline(item);
   const download = useDownloadStore((state) => state.downloads[item.id]);
-  const downloadedTimeline = download?.localUri === item.mediaKey ? download.timeline : undefined;
+  const downloadedTimeline = download?.item.mediaKey === item.mediaKey ? download.timeline : undefined;
   const query = usePersistedQuery({
     queryKey: ['timeline', item.id, item.mediaKey, item.locale],
     queryFn: () => fetchTimeline(item),

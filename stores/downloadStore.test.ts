@@ -87,7 +87,7 @@ describe('a finished download', () => {
     await relaunch();
     const { location } = await resolveSource(story);
     documentGetter.mockRestore();
-    expect(location).toMatch(/\/moved\/media\/user-1\/story\.en\.m4a$/);
+    expect(location).toMatch(/\/moved\/media\/user-1\/story\.m4a$/);
   });
 
   it('is streamed and no longer listed when its file is missing', async () => {
@@ -97,7 +97,8 @@ describe('a finished download', () => {
   });
 
   it('is still listed beside a truncated record', async () => {
-    await getServices().storage.setItem('user:user-1:download:other', '{"contentItemId":');
+    new File(Paths.document, 'media/user-1/other.m4a').write(MP4_BYTES);
+    await getServices().storage.setItem('user:user-1:download:other.m4a', '{"contentItemId":');
     await relaunch();
     expect(Object.keys(getState().downloads)).toEqual(['story']);
   });
@@ -181,6 +182,6 @@ describe('an unfinished download', () => {
   });
 });
 
-it.each(['../secret', '..', 'a/b.m4a', '%2e%2e'])('rejects the mediaKey "%s"', async (mediaKey) => {
-  await expect(mediaFiles.getFileUri({ userId: 'user-1', mediaKey })).rejects.toThrow('not a plain file name');
+it.each(['../secret', '..', 'a/b.m4a', '%2e%2e'])('rejects the fileName "%s"', async (fileName) => {
+  await expect(mediaFiles.getFileUri({ userId: 'user-1', fileName })).rejects.toThrow('not a plain file name');
 });

@@ -15,21 +15,21 @@ const validatePathSegment = (segment: string): string => {
 
 const getUserDirectory = (userId: string) => new Directory(Paths.document, 'media', validatePathSegment(userId));
 
-const getFile = ({ userId, mediaKey }: MediaFileId) =>
-  new File(getUserDirectory(userId), validatePathSegment(mediaKey));
+const getFile = ({ userId, fileName }: MediaFileId) =>
+  new File(getUserDirectory(userId), validatePathSegment(fileName));
 
 const deleteIfExists = (entry: File | Directory) => {
   if (entry.exists) entry.delete();
 };
 
-const validateFile = async (mediaKey: string, file: File) => {
+const validateFile = async (fileName: string, file: File) => {
   const handle = file.open(FileMode.ReadOnly);
   const readBytes = async (offset: number, length: number) => {
     handle.offset = offset;
     return handle.readBytes(length);
   };
   try {
-    await validateMediaFile(mediaKey, { byteCount: file.size, readBytes });
+    await validateMediaFile(fileName, { byteCount: file.size, readBytes });
   } finally {
     handle.close();
   }
@@ -50,7 +50,7 @@ export const mediaFiles: MediaFiles = {
           if (totalBytes > 0) onProgress(bytesWritten / totalBytes);
         }
       });
-      await validateFile(fileId.mediaKey, temporaryFile);
+      await validateFile(fileId.fileName, temporaryFile);
       getUserDirectory(fileId.userId).create({ intermediates: true, idempotent: true });
       await temporaryFile.move(file, { overwrite: true });
       return file.size;
@@ -65,6 +65,11 @@ export const mediaFiles: MediaFiles = {
   getFileUri: async (fileId) => {
     const file = getFile(fileId);
     return file.exists ? file.uri : null;
+  },
+
+  listFileNames: async (userId) => {
+    const directory = getUserDirectory(userId);
+    return directory.exists ? directory.list().map((file) => file.name) : [];
   },
 
   deleteFile: async (fileId) => deleteIfExists(getFile(fileId)),

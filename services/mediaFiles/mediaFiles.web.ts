@@ -7,9 +7,16 @@ import { validateMediaFile } from './validateMediaFile';
 const blobStore = createStore('leeward-media', 'files');
 const objectUrls = new Map<string, string>();
 
-const getBlobKey = ({ userId, mediaKey }: MediaFileId) => `${userId}/${mediaKey}`;
+const getBlobKey = ({ userId, fileName }: MediaFileId) => `${userId}/${fileName}`;
 
-const deleteBlob = async (key: string) => {
+const listFileNames = async (userId: string) => {
+  const keyPrefix = getBlobKey({ userId, fileName: '' });
+  const blobKeys = await keys<string>(blobStore);
+  return blobKeys.filter((key) => key.startsWith(keyPrefix)).map((key) => key.slice(keyPrefix.length));
+};
+
+const deleteFile = async (fileId: MediaFileId) => {
+  const key = getBlobKey(fileId);
   const objectUrl = objectUrls.get(key);
   if (objectUrl) URL.revokeObjectURL(objectUrl);
   objectUrls.delete(key);
@@ -23,7 +30,7 @@ export const mediaFiles: MediaFiles = {
       signal,
       onDownloadProgress: ({ progress }) => progress !== undefined && onProgress(progress)
     });
-    await validateMediaFile(fileId.mediaKey, {
+    await validateMediaFile(fileId.fileName, {
       byteCount: blob.size,
       readBytes: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer())
     });
@@ -44,10 +51,12 @@ export const mediaFiles: MediaFiles = {
     return objectUrl;
   },
 
-  deleteFile: (fileId) => deleteBlob(getBlobKey(fileId)),
+  listFileNames,
+
+  deleteFile,
 
   deleteUserFiles: async (userId) => {
-    const blobKeys = await keys<string>(blobStore);
-    await Promise.all(blobKeys.filter((key) => key.startsWith(`${userId}/`)).map(deleteBlob));
+    const fileNames = await listFileNames(userId);
+    await Promise.all(fileNames.map((fileName) => deleteFile({ userId, fileName })));
   }
 };

@@ -1,5 +1,5 @@
 /** Identifies a stored file. It holds no absolute path, because iOS moves the documents directory on update. */
-export type MediaFileId = { userId: string; mediaKey: string };
+export type MediaFileId = { userId: string; fileName: string };
 
 export type DownloadFileOptions = {
   signal: AbortSignal;
@@ -19,6 +19,7 @@ export type MediaFiles = {
   downloadFile: (url: string, fileId: MediaFileId, options: DownloadFileOptions) => Promise<number>;
   /** Resolves to a playable URI, or to null when the file is missing. */
   getFileUri: (fileId: MediaFileId) => Promise<string | null>;
+  listFileNames: (userId: string) => Promise<string[]>;
   deleteFile: (fileId: MediaFileId) => Promise<void>;
   deleteUserFiles: (userId: string) => Promise<void>;
 };

@@ -28,7 +28,7 @@ const isBinaryFile = async ({ byteCount, readBytes }: ReadableFile): Promise<boo
   byteCount > 0 && !MARKUP_START.test(decodeLatin1(await readBytes(0, Math.min(byteCount, MARKUP_PROBE_BYTES))));
 
 /** Rejects a truncated file, and the HTML page that a captive portal sends with status 200. */
-export const validateMediaFile = async (mediaKey: string, file: ReadableFile): Promise<void> => {
-  const isValid = MP4_EXTENSION.test(mediaKey) ? await isCompleteMp4(file) : await isBinaryFile(file);
-  if (!isValid) throw new Error(`The response for mediaKey "${mediaKey}" is not a complete media file`);
+export const validateMediaFile = async (fileName: string, file: ReadableFile): Promise<void> => {
+  const isValid = MP4_EXTENSION.test(fileName) ? await isCompleteMp4(file) : await isBinaryFile(file);
+  if (!isValid) throw new Error(`The response for fileName "${fileName}" is not a complete media file`);
 };

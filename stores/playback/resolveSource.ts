@@ -18,8 +18,9 @@ const createSource = (item: ContentItem, location: TrackSource['location']): Tra
 
 const findDownloadedUri = async ({ id, mediaKey }: ContentItem): Promise<string | null> => {
   const { userId, downloads } = useDownloadStore.getState();
-  if (!userId || !mediaKey || downloads[id]?.localUri !== mediaKey) return null;
-  const uri = await getServices().mediaFiles.getFileUri({ userId, mediaKey });
+  const download = downloads[id];
+  if (!userId || download?.item.mediaKey !== mediaKey) return null;
+  const uri = await getServices().mediaFiles.getFileUri({ userId, fileName: download.localUri });
   // A restored backup or the browser's eviction can leave a record without its file.
   if (!uri) await removeDownload(id);
   return uri;
