@@ -69,7 +69,7 @@ test('a family built offline, starting from the empty card, syncs on reconnect',
   for (const name of ['فاطمة الزهراء', '王小明 Иванов 🌻']) {
     await pressButton(page, 'Add parent');
     await page.getByLabel('Name', { exact: true }).fill(name);
-    await auditScreen(page, 'genogram-new-relative');
+
     await pressButton(page, 'Save');
   }
   await expect(getDiagram(page)).toHaveAccessibleName(/3 people, 3 connections/);
@@ -134,6 +134,10 @@ test('every view of a four-generation family is accessible', async ({ page, serv
   await tapPerson(page, family, 'ruth');
   await page.getByRole('radio', { name: 'Parent' }).click();
   await auditScreen(page, 'genogram-relation');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Add child');
+  await auditScreen(page, 'genogram-new-relative');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Legend');

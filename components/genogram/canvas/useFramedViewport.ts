@@ -17,11 +17,9 @@ export const useFramedViewport = (
   const fittedViewport = getFittedViewport(bounds, view);
   const isLegibleWhenFitted = fittedViewport.scale >= MIN_LEGIBLE_SCALE;
   const focusPerson = selectedPerson ?? people.find(({ isSelf }) => isSelf);
-  const controls = useViewport(
-    bounds,
-    view,
-    isLegibleWhenFitted || !focusPerson ? fittedViewport : getCentredViewport(focusPerson, READING_SCALE, view)
-  );
+  const defaultViewport =
+    isLegibleWhenFitted || !focusPerson ? fittedViewport : getCentredViewport(focusPerson, READING_SCALE, view);
+  const controls = useViewport(bounds, view, defaultViewport);
 
   // A counter, so that the fit uses the bounds of the render that follows an edit.
   const [fitRequestCount, setFitRequestCount] = useState(0);
@@ -30,7 +28,8 @@ export const useFramedViewport = (
 
   const getTargetViewport = (): Viewport | undefined => {
     if (fitRequestCount !== previousCounts.current.fitRequestCount) return fittedViewport;
-    if (personCount !== previousCounts.current.personCount && isLegibleWhenFitted) return fittedViewport;
+    if (personCount > previousCounts.current.personCount) return defaultViewport;
+    if (personCount < previousCounts.current.personCount && isLegibleWhenFitted) return fittedViewport;
     if (!selectedPerson) return undefined;
     const current = controls.getViewport();
     const revealing = getRevealingViewport(current, getDiagramBounds([selectedPerson]), view);

@@ -102,8 +102,8 @@ describe('createDiagramLines', () => {
     expect(lines[0].polylines.flat().map(({ y }) => y)).toEqual([3, 3, -3, -3]);
   });
 
-  it('routes an emotional line around a person between its ends', () => {
-    const people = ['Ana', 'Bea', 'Cat'].map((name, index) => createPerson(name, { x: index * 96 }));
+  it.each([192, 1200])('routes an emotional line of length %i around a person between its ends', (length) => {
+    const people = [createPerson('Ana'), createPerson('Bea', { x: 96 }), createPerson('Cat', { x: length })];
     const [line] = createDiagramLines(createGenogram(people, [createRelation('Ana', 'conflict', 'Cat')]));
     expect(Math.min(...line.polylines[0].map((point) => getDistance(point, people[1])))).toBeGreaterThan(SYMBOL_RADIUS);
   });

@@ -10,7 +10,7 @@ type Obstacle = Rectangle & { personId?: string };
 
 const BENDS = [0, 32, -32, 64, -64, 84, -84];
 const SEARCH_MARGIN = 180;
-const SAMPLE_COUNT = 24;
+const SAMPLE_STEP = 20;
 const PERSON_OBSTACLE = { x: -34, y: PERSON_TOP, width: 68, height: 102 };
 const SLASH_OBSTACLE = { x: -16, y: -16, width: 32, height: 32 };
 
@@ -43,7 +43,7 @@ const routeCurve = (from: GenogramPerson, to: GenogramPerson, allObstacles: Obst
 
   let best = { bend: 0, collisionCount: Infinity };
   for (const bend of bends) {
-    const points = sampleCurve({ start, end, bend }, SAMPLE_COUNT);
+    const points = sampleCurve({ start, end, bend }, SAMPLE_STEP);
     const collisionCount = obstacles.filter((obstacle) =>
       points.some((point) => containsPoint(obstacle, point))
     ).length;

@@ -4,6 +4,7 @@ import type { Interval } from '../geometry';
 export type Span = Interval & { y: number };
 
 const LANE_SPACING = 12;
+const MIN_LANE_SPACING = 6;
 const MAX_LANE_OFFSET = 26;
 const PORT_SPACING = 10;
 const MAX_PORT_SPREAD = 28;
@@ -23,7 +24,8 @@ export const assignLaneOffsets = <Item extends Span>(spans: Item[]): Map<Item, n
     laneBySpan.set(span, lane);
     maxLaneByY.set(span.y, Math.max(lane, maxLaneByY.get(span.y) ?? 1));
   }
-  const getSpacing = ({ y }: Span) => Math.min(LANE_SPACING, MAX_LANE_OFFSET / (maxLaneByY.get(y) ?? 1));
+  const getSpacing = ({ y }: Span) =>
+    Math.min(LANE_SPACING, Math.max(MIN_LANE_SPACING, MAX_LANE_OFFSET / (maxLaneByY.get(y) ?? 1)));
   return new Map([...laneBySpan].map(([span, lane]) => [span, lane * getSpacing(span)]));
 };
 

@@ -7,7 +7,7 @@ export type Polyline = Point[];
 export type LineStyle = 'couple' | ParentType | EmotionalKind;
 export type DiagramLine = { style: LineStyle; personIds: string[]; polylines: Polyline[] };
 
-/** A parabola from `start` to `end` whose midpoint is `bend` units beside the straight line. */
+/** An arch from `start` to `end` whose midpoint is `bend` units beside the straight line. */
 export type Curve = { start: Point; end: Point; bend: number };
 
 const DIAMOND_SCALE = 1.18;
@@ -16,8 +16,9 @@ const SLASH_OFFSETS: Record<PartnershipStatus, number[]> = { together: [], separ
 const ZIGZAG_STEP = 6;
 const ZIGZAG_AMPLITUDE = 4;
 const DOUBLE_LINE_OFFSET = 3;
-const CURVE_SEGMENT_COUNT = 16;
-const MAX_ZIGZAG_SEGMENT_COUNT = 160;
+const CURVE_STEP = 16;
+const MAX_SEGMENT_COUNT = 200;
+const ARCH_RISE_LENGTH = 100;
 
 export const toSvgPath = (polylines: Polyline[]): string =>
   polylines.map((points) => `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`).join('');
@@ -55,18 +56,23 @@ export const createSlashes = (status: PartnershipStatus, { x, y }: Point): Polyl
     { x: x + offset + 4, y: y - 8 }
   ]);
 
-/** Returns `segmentCount + 1` points of `curve`, each moved sideways by `getOffset(index)`. */
+/** Returns points of `curve` about `step` apart, each moved sideways by `getOffset(index)`. */
 export const sampleCurve = (
   { start, end, bend }: Curve,
-  segmentCount: number,
+  step: number,
   getOffset: (index: number) => number = () => 0
 ): Polyline => {
   const angle = Math.atan2(end.y - start.y, end.x - start.x);
   const length = getDistance(start, end);
+  const segmentCount = Math.min(MAX_SEGMENT_COUNT, Math.floor(length / step) + 1);
+  // A short arch is a parabola. A long one has a flat top, so that it clears the neighbours of its ends.
+  const exponent = Math.max(2, Math.abs(end.x - start.x) / ARCH_RISE_LENGTH);
   return Array.from({ length: segmentCount + 1 }, (_, index) => {
     const progress = index / segmentCount;
-    const height = 4 * bend * progress * (1 - progress);
-    const tangentAngle = angle - Math.atan2(4 * bend * (1 - 2 * progress), length);
+    const centredProgress = 1 - 2 * progress;
+    const height = bend * (1 - Math.abs(centredProgress) ** exponent);
+    const derivative = 2 * bend * exponent * Math.sign(centredProgress) * Math.abs(centredProgress) ** (exponent - 1);
+    const tangentAngle = angle - Math.atan2(derivative, length);
     const offset = getOffset(index);
     return {
       x: start.x + (end.x - start.x) * progress + Math.sin(angle) * height + Math.sin(tangentAngle) * offset,
@@ -78,10 +84,9 @@ export const sampleCurve = (
 /** A zigzag for `conflict`, two parallel lines for `close`, and one line, which is drawn dashed, for `distant`. */
 export const createEmotionalPolylines = (kind: EmotionalKind, curve: Curve): Polyline[] => {
   if (kind === 'conflict') {
-    const stepCount = Math.floor(getDistance(curve.start, curve.end) / ZIGZAG_STEP) + 1;
     const getOffset = (index: number) => (index % 2 === 0 ? ZIGZAG_AMPLITUDE : -ZIGZAG_AMPLITUDE);
-    return [sampleCurve(curve, Math.min(stepCount, MAX_ZIGZAG_SEGMENT_COUNT), getOffset)];
+    return [sampleCurve(curve, ZIGZAG_STEP, getOffset)];
   }
   const offsets = kind === 'close' ? [-DOUBLE_LINE_OFFSET, DOUBLE_LINE_OFFSET] : [0];
-  return offsets.map((offset) => sampleCurve(curve, curve.bend === 0 ? 1 : CURVE_SEGMENT_COUNT, () => offset));
+  return offsets.map((offset) => sampleCurve(curve, curve.bend === 0 ? Infinity : CURVE_STEP, () => offset));
 };
