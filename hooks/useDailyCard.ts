@@ -1,21 +1,10 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { getCardDate, pickDailyCard } from '@leeward/domain';
 
 import { showSaveError } from './showSaveError';
 import { useContentItems } from './useContent';
 import { saveRecord, useRecord } from './useRecords';
-
-const DATE_POLL_INTERVAL_MS = 60_000;
-
-const subscribeToDate = (checkDate: () => void) => {
-  const timer = setInterval(checkDate, DATE_POLL_INTERVAL_MS);
-  const appStateSubscription = AppState.addEventListener('change', checkDate);
-  return () => {
-    clearInterval(timer);
-    appStateSubscription.remove();
-  };
-};
+import { subscribeToDate } from './useToday';
 
 /** Today's inspiration card. `card` is undefined until the catalogue has loaded once. */
 export const useDailyCard = () => {

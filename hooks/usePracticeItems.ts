@@ -28,8 +28,12 @@ export const usePracticeItems = () => {
   const itemsById = useMemo(() => {
     const bundledItems = new Map(createBundledItems(locale).map((item) => [item.id, item]));
     const items = query.data ?? [...Object.values(downloads).map(({ item }) => item), ...bundledItems.values()];
+    // Bundled items stay first, so that a row does not move under the user's finger when the catalogue arrives.
+    const sortedItems = [...items].sort(
+      (first, second) => Number(bundledItems.has(second.id)) - Number(bundledItems.has(first.id))
+    );
     return new Map(
-      items.map((item) => [item.id, { ...item, coverUrl: bundledItems.get(item.id)?.coverUrl ?? item.coverUrl }])
+      sortedItems.map((item) => [item.id, { ...item, coverUrl: bundledItems.get(item.id)?.coverUrl ?? item.coverUrl }])
     );
   }, [locale, query.data, downloads]);
   const items = useMemo(() => [...itemsById.values()], [itemsById]);

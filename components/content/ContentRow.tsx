@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useNeedsConnection } from '@/hooks/useDownloads';
 import { usePlayItem } from '@/hooks/usePlayItem';
 import playIcon from '@iconify-icons/mdi/play-circle';
 import type { ContentItem, FirstAidNeed } from '@leeward/domain';
@@ -22,6 +23,7 @@ type Props = {
 export const ContentRow = ({ item, firstAidNeed, children }: Props) => {
   const { t } = useTranslation();
   const playItem = usePlayItem();
+  const needsConnection = useNeedsConnection(item);
   return (
     <Card onPress={() => playItem(item, firstAidNeed)} hasPadding={false}>
       <View className="flex-row items-center gap-3 p-2.5">
@@ -37,7 +39,7 @@ export const ContentRow = ({ item, firstAidNeed, children }: Props) => {
             <AvailabilityMark item={item} />
           </View>
         </View>
-        <Icon icon={playIcon} color="sea" size={32} />
+        <Icon icon={playIcon} color={needsConnection ? 'outline' : 'sea'} size={32} />
       </View>
       {children}
     </Card>

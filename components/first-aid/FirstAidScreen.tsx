@@ -14,7 +14,7 @@ import { TalkToSomeoneCard } from './TalkToSomeoneCard';
 export const FirstAidScreen = () => {
   const { t } = useTranslation('firstAid');
   const navigation = useNavigation();
-  // Prefetches the items, so that the next screen's list does not grow under the user's finger.
+  // Prefetches the items, so that the next screen opens with its whole list.
   useContentItems();
 
   return (

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { NightScene } from '@/components/ui/NightScene';
 import type { SKY_COLORS } from '@/constants/tokens';
 import { useTimeline } from '@/hooks/useTimeline';
@@ -20,11 +19,7 @@ const SKIES: Partial<Record<ContentType, keyof typeof SKY_COLORS>> = {
 export const AudioPlayerView = ({ item }: { item: ContentItem }) => {
   const { timeline } = useTimeline(item);
   const hasPacer = timeline.breathCues.length > 0;
-  const background = (
-    <View className="absolute inset-x-0 top-0 h-[72%]">
-      <NightScene sky={SKIES[item.type] ?? 'deep'} hillsHeightPercent={26} hasGround />
-    </View>
-  );
+  const background = <NightScene sky={SKIES[item.type] ?? 'deep'} hillsHeightPercent={28} hasGround />;
 
   return (
     <PlayerLayout item={item} background={background} hasPacer={hasPacer}>

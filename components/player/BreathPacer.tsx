@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Text } from '@/components/ui/Text';
@@ -14,8 +14,9 @@ const RINGS = [
   { opacity: 0.16, scales: [0.57, 0.83] },
   { opacity: 1, scales: [0.48, 0.66] }
 ];
-/** Below this size the label does not fit in the core, so it is drawn as a pill of its own. */
-const COMPACT_SIZE = 260;
+/** Below this size the label does not fit in the core, so it goes below the rings. */
+const COMPACT_SIZE = 240;
+const COMPACT_RING_SCALE = 0.8;
 
 type RingProps = (typeof RINGS)[number] & { size: number; fullness: SharedValue<number> };
 
@@ -45,23 +46,30 @@ type Props = { cues: BreathCue[]; size: number };
 export const BreathPacer = ({ cues, size }: Props) => {
   const { t } = useTranslation('player');
   const { phase, remainingSec, fullness, isPlaying } = useBreathPacer(cues);
-  const isCompact = size < COMPACT_SIZE;
+  const isCompact = size < COMPACT_SIZE * useWindowDimensions().fontScale;
+  const ringSize = isCompact ? size * COMPACT_RING_SCALE : size;
+  const label = phase && t(`phases.${phase}`);
 
   return (
     <>
       {isPlaying && <KeepAwake />}
-      {RINGS.map((ring) => (
-        <Ring key={ring.opacity} {...ring} size={size} fullness={fullness} />
-      ))}
-      {phase && (
-        <View className="items-center">
-          <Text variant={isCompact ? 'smallStrong' : 'heading'} color="night" className="rounded-full bg-sea px-2">
-            {t(`phases.${phase}`)}
+      <View className="items-center justify-center" style={{ width: ringSize, height: ringSize }}>
+        {RINGS.map((ring) => (
+          <Ring key={ring.opacity} {...ring} size={ringSize} fullness={fullness} />
+        ))}
+        {!isCompact && (
+          <Text variant="heading" color="night">
+            {label}
           </Text>
-          <Text variant={isCompact ? 'small' : 'body'} color="night">
-            {remainingSec}
-          </Text>
-        </View>
+        )}
+        <Text variant={isCompact ? 'heading' : 'body'} color="night">
+          {remainingSec}
+        </Text>
+      </View>
+      {isCompact && (
+        <Text variant="strong" className="min-h-[1.375rem]">
+          {label}
+        </Text>
       )}
     </>
   );

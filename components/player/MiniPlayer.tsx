@@ -37,7 +37,7 @@ export const MiniPlayer = () => {
   if (!item) return null;
 
   return (
-    <View className="mx-2 mb-2 flex-row items-center gap-1 rounded-card bg-raised py-1.5 pl-2 pr-1">
+    <View className="mx-2 mb-2 mt-1 flex-row items-center gap-1 rounded-card bg-raised py-1.5 pl-2 pr-1">
       <Pressable
         role="button"
         aria-label={t('mini.open', { title: item.title })}

@@ -5,6 +5,7 @@ import { BackButton } from '@/components/ui/BackButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useFavourite } from '@/hooks/useFavourite';
+import { usePracticeItems } from '@/hooks/usePracticeItems';
 import { useIsSignedIn } from '@/hooks/useSession';
 import heartIcon from '@iconify-icons/mdi/heart';
 import heartOutlineIcon from '@iconify-icons/mdi/heart-outline';
@@ -13,6 +14,9 @@ import type { ContentItem } from '@leeward/domain';
 const FavouriteButton = ({ itemId }: { itemId: string }) => {
   const { t } = useTranslation('player');
   const { isFavourite, toggleFavourite } = useFavourite(itemId);
+  const { itemsById } = usePracticeItems();
+  // The Chest lists catalogue items, and a lesson's video is not one.
+  if (!itemsById.has(itemId)) return null;
   return (
     <IconButton
       icon={isFavourite ? heartIcon : heartOutlineIcon}

@@ -25,7 +25,6 @@ export const Scrubber = ({ item }: { item: ContentItem }) => {
   return (
     <View>
       <Slider
-        thumbSize={14}
         label={t('position')}
         valueText={t('positionValue', { position: formatClock(positionSec), duration: formatClock(item.durationSec) })}
         value={positionSec}

@@ -48,7 +48,7 @@ type Props = { item: ContentItem; hasPacer: boolean };
 export const TransportControls = ({ item, hasPacer }: Props) => {
   const { t } = useTranslation('player');
   return (
-    <View className="-mx-2.5 max-h-[112px] grow-[0.2] flex-row items-center">
+    <View className="-mx-2.5 flex-row items-center py-3">
       {hasPacer && <VoiceToggle />}
       <View className="flex-1 items-center">
         <View className="w-full max-w-[236px] flex-row items-center justify-around">

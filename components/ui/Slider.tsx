@@ -16,7 +16,6 @@ type Props = {
   /** The change for one screen reader swipe or arrow key. */
   increment?: number;
   color?: ColorName;
-  thumbSize?: number;
   onChange: (value: number) => void;
   /** Called after the last `onChange` of a drag, a swipe or a key press. */
   onCommit?: (value: number) => void;
@@ -29,7 +28,6 @@ export const Slider = ({
   maximumValue,
   increment = 1,
   color = 'sea',
-  thumbSize,
   onChange,
   onCommit
 }: Props) => {
@@ -75,7 +73,6 @@ export const Slider = ({
           step={1}
           value={dragStartValue ?? value}
           maximumValue={maximumValue}
-          thumbSize={thumbSize}
           thumbTintColor={COLORS[color]}
           minimumTrackTintColor={COLORS[color]}
           maximumTrackTintColor={COLORS.raised}
