@@ -2,14 +2,15 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncStatusLine } from '@/components/sync/SyncStatusLine';
 import { Button } from '@/components/ui/Button';
-import { MessageCard } from '@/components/ui/MessageCard';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenActivity } from '@/components/ui/ScreenActivity';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { Spinner } from '@/components/ui/Spinner';
+import { NoRecordsCard } from '@/components/writing/NoRecordsCard';
 import { useSyncRefreshControl } from '@/components/writing/useSyncRefreshControl';
 import { useRecords } from '@/hooks/useRecords';
-import plusIcon from '@iconify-icons/mdi/plus';
 import lightbulbIcon from '@iconify-icons/mdi/head-lightbulb-outline';
+import plusIcon from '@iconify-icons/mdi/plus';
 import { type BeliefWorksheet, sortWorksheets } from '@leeward/domain';
 import { useNavigation } from '@react-navigation/native';
 
@@ -26,7 +27,7 @@ export const BeliefsScreen = () => {
   const startWorksheet = () => navigation.navigate('BeliefWorksheet');
 
   const emptyCard = (
-    <MessageCard
+    <NoRecordsCard
       icon={lightbulbIcon}
       title={t('empty.title')}
       message={t('empty.message')}
@@ -40,13 +41,15 @@ export const BeliefsScreen = () => {
       isScrollable={false}
       footer={worksheets.length > 0 && <Button icon={plusIcon} label={t('newWorksheet')} onPress={startWorksheet} />}
     >
-      <ScreenList
-        data={worksheets}
-        renderItem={renderItem}
-        refreshControl={refreshControl}
-        ListHeaderComponent={<SyncStatusLine />}
-        ListEmptyComponent={isLoaded ? emptyCard : <Spinner />}
-      />
+      <ScreenActivity>
+        <ScreenList
+          data={worksheets}
+          renderItem={renderItem}
+          refreshControl={refreshControl}
+          ListHeaderComponent={<SyncStatusLine />}
+          ListEmptyComponent={isLoaded ? emptyCard : <Spinner />}
+        />
+      </ScreenActivity>
     </Screen>
   );
 };

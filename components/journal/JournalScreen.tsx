@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CrisisBanner } from '@/components/help/CrisisBanner';
 import { SyncStatusLine } from '@/components/sync/SyncStatusLine';
-import { Button } from '@/components/ui/Button';
-import { MessageCard } from '@/components/ui/MessageCard';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Spinner } from '@/components/ui/Spinner';
+import { NoRecordsCard } from '@/components/writing/NoRecordsCard';
 import chartIcon from '@iconify-icons/mdi/chart-box-outline';
 import notebookIcon from '@iconify-icons/mdi/notebook-outline';
-import pencilIcon from '@iconify-icons/mdi/pencil-outline';
+import plusIcon from '@iconify-icons/mdi/plus';
 import { useNavigation } from '@react-navigation/native';
 
 import { DraftCard } from './list/DraftCard';
@@ -25,7 +25,7 @@ export const JournalScreen = () => {
 
   const openPatterns = () => navigation.navigate('JournalPatterns');
   const startEntry = () => {
-    // A filter could hide the entry once it is saved.
+    // This also scrolls to the top, so the entry is in view once it is saved.
     list.clearFilter();
     navigation.navigate('JournalEditor');
   };
@@ -37,14 +37,7 @@ export const JournalScreen = () => {
       title={t('title')}
       actions={
         hasEntries && (
-          <Button
-            variant="text"
-            isCompact
-            className="-mr-2"
-            icon={chartIcon}
-            label={t('patterns.open')}
-            onPress={openPatterns}
-          />
+          <IconButton icon={chartIcon} color="sea" size={28} label={t('patterns.open')} onPress={openPatterns} />
         )
       }
     >
@@ -52,7 +45,7 @@ export const JournalScreen = () => {
       {!hasEntries && list.isLoaded && (
         <ScreenScrollView>
           <DraftCard onPress={startEntry} />
-          <MessageCard
+          <NoRecordsCard
             icon={notebookIcon}
             title={t('empty.title')}
             message={t('empty.message')}
@@ -73,10 +66,12 @@ export const JournalScreen = () => {
           </View>
           <FilterBar list={list} />
           <EntryList list={list} onOpenDraft={startEntry} />
-          <Button
-            icon={pencilIcon}
+          <IconButton
+            icon={plusIcon}
+            color="night"
+            size={30}
             label={t('newEntry')}
-            className="absolute bottom-6 right-5 shadow-lg shadow-night"
+            className="absolute bottom-5 right-5 h-14 w-14 bg-sea shadow-lg shadow-night"
             onPress={startEntry}
           />
         </>

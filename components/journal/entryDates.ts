@@ -2,6 +2,8 @@ import { i18n } from '@/locales/i18n';
 import { formatDate } from '@/utils/dates';
 import { type EntryTime, getDayMoment, getEntryDay, getEntryMoment } from '@leeward/domain';
 
+import 'moment/locale/es';
+
 /** `today` is the value of useToday. */
 export const formatEntryDay = (time: EntryTime, today: number): string => {
   const day = getEntryDay(time);
@@ -11,6 +13,8 @@ export const formatEntryDay = (time: EntryTime, today: number): string => {
   return formatDate(date, date.isSame(getDayMoment(today), 'year') ? 'weekdayAndDay' : 'full');
 };
 
-/** `format` is a moment format. */
-export const formatEntryTime = (time: EntryTime, format: string): string =>
+export const formatEntryTime = (time: EntryTime): string => formatDate(getEntryMoment(time), 'time');
+
+/** `format` is a moment format that suits every language. */
+export const formatEntryDatePart = (time: EntryTime, format: string): string =>
   getEntryMoment(time).locale(i18n.language).format(format);

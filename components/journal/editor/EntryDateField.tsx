@@ -18,7 +18,7 @@ export const EntryDateField = () => {
   const { values, setValues } = useFormikContext<JournalEntryData>();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const dateText = `${formatEntryDay(values, today)}, ${formatEntryTime(values, 'LT')}`;
+  const dateText = `${formatEntryDay(values, today)}, ${formatEntryTime(values)}`;
 
   return (
     <>

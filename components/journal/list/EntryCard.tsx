@@ -9,7 +9,7 @@ import { getEntryExcerpt, getEntryMoment, type JournalEntry } from '@leeward/dom
 import { useNavigation } from '@react-navigation/native';
 
 import { formatEmotion, getEmotionColor } from '../emotionAppearance';
-import { formatEntryTime } from '../entryDates';
+import { formatEntryDatePart, formatEntryTime } from '../entryDates';
 
 type Props = JournalEntry & { query?: string };
 
@@ -34,9 +34,9 @@ export const EntryCard = memo(function EntryCard({ id, data, query }: Props) {
     >
       <View className="min-w-[2.5rem] items-center">
         <Text variant="overline" color="mist">
-          {formatEntryTime(data, 'ddd')}
+          {formatEntryDatePart(data, 'ddd')}
         </Text>
-        <Text variant="heading">{formatEntryTime(data, 'D')}</Text>
+        <Text variant="heading">{formatEntryDatePart(data, 'D')}</Text>
       </View>
       <View className="flex-1 gap-2">
         {excerpt ? <Text numberOfLines={3}>{excerpt}</Text> : null}
@@ -48,7 +48,7 @@ export const EntryCard = memo(function EntryCard({ id, data, query }: Props) {
           </View>
         )}
         <Text variant="caption" color="mist">
-          {[formatEntryTime(data, 'LT'), patternLabel].filter(Boolean).join(' · ')}
+          {[formatEntryTime(data), patternLabel].filter(Boolean).join(' · ')}
         </Text>
       </View>
     </Card>

@@ -1,16 +1,17 @@
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useLocale } from '@/hooks/useLocale';
-import { getEntryMoment, type JournalEntry } from '@leeward/domain';
+import type { JournalEntry } from '@leeward/domain';
+
+import { formatEntryDatePart } from '../entryDates';
 
 import { EntryCard } from './EntryCard';
 
 type Props = { entry: JournalEntry; previousEntry: JournalEntry | undefined; query?: string };
 
+const formatMonth = ({ data }: JournalEntry) => formatEntryDatePart(data, 'MMMM YYYY');
+
 /** An entry's card, below a heading if it is the first of its month. */
 export const EntryRow = ({ entry, previousEntry, query }: Props) => {
-  const locale = useLocale();
-  const formatMonth = ({ data }: JournalEntry) => getEntryMoment(data).locale(locale).format('MMMM YYYY');
   const month = formatMonth(entry);
   const isFirstOfMonth = !previousEntry || formatMonth(previousEntry) !== month;
 

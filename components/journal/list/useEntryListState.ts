@@ -1,27 +1,15 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useJournalEntries } from '@/hooks/useJournalEntries';
-import { createEntrySearch, EMOTIONS_BY_FAMILY, type EntryFilter, filterEntries, PATTERNS } from '@leeward/domain';
+import { type EntryFilter, filterEntries } from '@leeward/domain';
 
-export type ListFilter = Pick<EntryFilter, 'emotion' | 'pattern'> & { query: string };
+import { useEntrySearch } from './useEntrySearch';
 
-const NO_FILTER: ListFilter = { query: '' };
-
-const useEntrySearch = () => {
-  const { t } = useTranslation(['journal', 'common']);
-  return useMemo(() => {
-    const emotionLabels = Object.values(EMOTIONS_BY_FAMILY)
-      .flat()
-      .map((name) => [name, t(`emotions.${name}`)] as const);
-    const patternLabels = PATTERNS.map((pattern) => [pattern, t(`common:patterns.${pattern}`)] as const);
-    return createEntrySearch(new Map<string, string>([...emotionLabels, ...patternLabels]));
-  }, [t]);
-};
+type ListFilter = Pick<EntryFilter, 'emotion' | 'pattern'> & { query: string };
 
 export const useEntryListState = () => {
   const { entries, isLoaded } = useJournalEntries();
-  const { searchEntries } = useEntrySearch();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const searchEntries = useEntrySearch(entries);
+  const [filter, setFilter] = useState<ListFilter>({ query: '' });
   // The field shows a keystroke before the list answers it.
   const appliedFilter = useDeferredValue(filter);
   const results = useMemo(
@@ -37,7 +25,7 @@ export const useEntryListState = () => {
     appliedFilter,
     isFiltered: Boolean(appliedFilter.query.trim() || appliedFilter.emotion || appliedFilter.pattern),
     updateFilter: (changes: Partial<ListFilter>) => setFilter((current) => ({ ...current, ...changes })),
-    clearFilter: () => setFilter(NO_FILTER)
+    clearFilter: () => setFilter({ query: '' })
   };
 };
 

@@ -41,7 +41,7 @@ export const EntryReader = ({ entry: { id, data }, onEdit }: Props) => {
         <Text role="heading" aria-level={2} variant="title">
           {formatEntryDay(data, today)}
         </Text>
-        <Text color="mist">{formatEntryTime(data, 'LT')}</Text>
+        <Text color="mist">{formatEntryTime(data)}</Text>
       </View>
       {/* The page shows the stored record, so a restored version appears by itself. */}
       <EarlierVersionsButton kind="journalEntry" id={id} onRestore={() => undefined} />

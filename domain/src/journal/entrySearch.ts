@@ -21,6 +21,9 @@ export const createEntrySearch = (labelsByName: ReadonlyMap<string, string>) => 
   };
 
   return {
+    /** Does ahead of time the normalization that a search would otherwise do. */
+    indexEntries: (entries: JournalEntry[]): void => entries.forEach(({ data }) => getSearchText(data)),
+
     /** Returns the entries that contain every word of `query`. */
     searchEntries: <Entry extends JournalEntry>(entries: Entry[], query: string): Entry[] => {
       if (normalizeSearchText(query) === '') return entries;

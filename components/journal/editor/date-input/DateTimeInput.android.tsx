@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import moment from 'moment';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useLocale } from '@/hooks/useLocale';
 import { formatDate } from '@/utils/dates';
 import calendarIcon from '@iconify-icons/mdi/calendar-blank-outline';
 import clockIcon from '@iconify-icons/mdi/clock-outline';
@@ -13,7 +11,6 @@ import type { DateTimeInputProps } from './types';
 /** Android has one dialog for the date and one for the time. Each keeps the other's part of `value`. */
 export const DateTimeInput = ({ value, maximumDate, onChange }: DateTimeInputProps) => {
   const { t } = useTranslation('journal');
-  const locale = useLocale();
   const openDialog = (mode: 'date' | 'time') =>
     DateTimePickerAndroid.open({ mode, value, maximumDate, onValueChange: (_event, date) => onChange(date) });
 
@@ -28,7 +25,7 @@ export const DateTimeInput = ({ value, maximumDate, onChange }: DateTimeInputPro
       <ListRow
         icon={clockIcon}
         title={t('editor.time')}
-        subtitle={moment(value).locale(locale).format('LT')}
+        subtitle={formatDate(value, 'time')}
         onPress={() => openDialog('time')}
       />
     </ListGroup>
