@@ -1,13 +1,15 @@
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { DarkTheme, type Theme } from '@react-navigation/native';
 
 import { applyOpacity, COLORS, FONTS } from './tokens';
 
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it would bundle the whole library.
 export const PAPER_THEME: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: '400' } }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: COLORS.sea,
     onPrimary: COLORS.night,
     primaryContainer: COLORS.sea,
@@ -22,7 +24,7 @@ export const PAPER_THEME: MD3Theme = {
     outline: COLORS.outline,
     error: COLORS.danger,
     backdrop: applyOpacity('black', 0.6),
-    elevation: { ...MD3DarkTheme.colors.elevation, level2: COLORS.raised, level3: COLORS.surface }
+    elevation: { ...DefaultTheme.colors.elevation, level2: COLORS.raised, level3: COLORS.surface }
   }
 };
 

@@ -1,17 +1,9 @@
 import type { ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
-import { MotiView } from 'moti';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+const FADE_IN_STYLE = { animationName: { from: { opacity: 0 }, to: { opacity: 1 } }, animationDuration: 260 };
 
 /** Fades its children in when it mounts. Change its `key` to replay. */
-export const FadeIn = ({ children }: { children: ReactNode }) => {
-  const isMotionReduced = useReducedMotion();
-  return (
-    <MotiView
-      from={{ opacity: isMotionReduced ? 1 : 0 }}
-      animate={{ opacity: 1 }}
-      transition={{ type: 'timing', duration: 260 }}
-    >
-      {children}
-    </MotiView>
-  );
-};
+export const FadeIn = ({ children }: { children: ReactNode }) => (
+  <Animated.View style={useReducedMotion() ? undefined : FADE_IN_STYLE}>{children}</Animated.View>
+);
