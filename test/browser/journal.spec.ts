@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { createMap } from '../server/support/createMap';
 import { createChange, createSyncClient } from '../server/support/syncClient';
 import { createEntry, MULTILINGUAL_TEXT } from '../support/journalFixtures';
 
@@ -7,7 +8,6 @@ import { auditScreen } from './support/auditScreen';
 import { SMALL_PHONE_VIEWPORT } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import { addSampleJournal, getButton, getEntryCards, pressSliderKey } from './support/journal';
-import { createMap } from './support/maps';
 import { openSignedIn } from './support/session';
 
 const SMALL_PHONE_KEYBOARD_HEIGHT = 253;
