@@ -10,7 +10,7 @@ import type { MailMessage } from '../../server/src/mail/mailer';
 
 import { renderPage } from './renderPage';
 
-export type MailSink = { smtpUrl: string; inboxUrl: string; stop: () => Promise<void> };
+type MailSink = { smtpUrl: string; inboxUrl: string; stop: () => Promise<void> };
 
 const LOOPBACK_HOST = '127.0.0.1';
 

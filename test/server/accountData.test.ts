@@ -73,7 +73,7 @@ describe("PostgreSQL's catalog of tables", () => {
     const { token, user } = await createPopulatedAccount(server);
     const identifiers = [user.id, user.email, PRIVATE_NAME];
     expect(await listTablesContaining(identifiers)).toEqual(
-      expect.arrayContaining(['users', 'records', 'pending_actions'])
+      expect.arrayContaining(['users', 'records', 'relationship_links', 'pending_actions'])
     );
 
     await server.request('DELETE', '/me', { token });

@@ -13,7 +13,7 @@ type ConsentRequest = {
   Body: { decision: string; email: string; firstName: string };
 };
 
-export type AppleIssuer = {
+type AppleIssuer = {
   /** Settings that point the real Apple client at this issuer. */
   settings: AppleSettings;
   /** Returns the `code` and `id_token` that Apple posts after consent. `claims` override the valid defaults. */

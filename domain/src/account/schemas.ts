@@ -2,7 +2,7 @@ import { object, string } from 'yup';
 
 import { countCodePoints } from '../text';
 
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 export const MAX_DISPLAY_NAME_LENGTH = 60;
@@ -27,7 +27,7 @@ export const emailSchema = createRequiredString((email) => email.trim().toLowerC
   .matches(EMAIL_WITH_TOP_LEVEL_DOMAIN, { message: 'invalid_email', excludeEmptyString: true });
 
 /** An existing password. It has no minimum length, so that a short one is reported as wrong. */
-export const currentPasswordSchema = createRequiredString().test(
+const currentPasswordSchema = createRequiredString().test(
   'maxCodePoints',
   'password_too_long',
   (password) => !password || countCodePoints(password) <= MAX_PASSWORD_LENGTH

@@ -2,7 +2,7 @@ import { type Pattern, PATTERNS } from './dimensions';
 import type { PatternScores } from './types';
 
 /** `flat`: no pattern stands out. `tied`: two or three patterns share the top score. */
-export type ProfileShape = 'clear' | 'tied' | 'flat';
+type ProfileShape = 'clear' | 'tied' | 'flat';
 
 // With four statements a pattern, one point on one answer moves a score by 6.25.
 const FLAT_SCORE_RANGE = 10;

@@ -4,7 +4,7 @@ import type { Dimension } from './dimensions';
 import { type Profile, type RatedAnswer, scoreDimension } from './scoring';
 import type { TechniqueReason } from './types';
 
-export type TechniqueCandidate = Pick<ContentItem, 'id' | 'type' | 'patternTags' | 'triggerTags' | 'isPremium'> & {
+type TechniqueCandidate = Pick<ContentItem, 'id' | 'type' | 'patternTags' | 'triggerTags' | 'isPremium'> & {
   isLessonVideo: boolean;
 };
 

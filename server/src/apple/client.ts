@@ -1,4 +1,4 @@
-export type AppleIdentity = {
+type AppleIdentity = {
   subject: string;
   /** Null unless Apple states that it has verified the address. */
   verifiedEmail: string | null;

@@ -3,7 +3,7 @@ import type { UserRecord } from '../users/store';
 export type NewSession = { tokenHash: string; userId: string; expiresAt: Date };
 
 /** `user` is null once the account has been deleted. */
-export type StoredSession = { expiresAt: Date; user: UserRecord | null };
+type StoredSession = { expiresAt: Date; user: UserRecord | null };
 
 export type SessionStore = {
   insert: (session: NewSession) => Promise<void>;

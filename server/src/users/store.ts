@@ -12,7 +12,7 @@ export type UserRecord = {
   createdAt: Date;
 };
 
-export type UserChanges = Partial<Omit<UserRecord, 'id' | 'email' | 'createdAt'>>;
+type UserChanges = Partial<Omit<UserRecord, 'id' | 'email' | 'createdAt'>>;
 
 export type UserStore = {
   /** Returns false, and changes nothing, if the e-mail address already has an account. */

@@ -1,4 +1,5 @@
 import { createAppleFlow } from './appleFlow';
+import { linkAccounts } from './compassClient';
 import { purchasePremium } from './purchasePremium';
 import { answerQuestions } from './questionnaire';
 import type { TestServer } from './startTestServer';
@@ -16,6 +17,7 @@ export const createPopulatedAccount = async (server: TestServer) => {
   const { token, email } = account;
   const { sendChanges } = await createSyncClient(server, account);
 
+  await linkAccounts(server, account, await server.createAccount());
   await sendChanges([
     createJournalChange('entry-1', PRIVATE_TEXT),
     createChange('genogramPerson', 'person-1', { name: PRIVATE_TEXT })

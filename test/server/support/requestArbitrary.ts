@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { TestServer } from './startTestServer';
 
 /** Values that pass validation, by property name, so that generated requests reach the handlers. */
-export type SampleValues = Record<string, unknown[]>;
+type SampleValues = Record<string, unknown[]>;
 
 export const FUZZ_MARKER = 'fuzz-private-text';
 

@@ -33,7 +33,7 @@ export type TestAccount = Awaited<ReturnType<TestServer['createAccount']>>;
 
 export const TEST_PASSWORD = 'quiet-test-harbour';
 // Far enough back that items stay published when a test moves the clock into the past.
-export const CATALOGUE_PUBLISHED_AT = new Date('2020-01-01T00:00:00Z');
+const CATALOGUE_PUBLISHED_AT = new Date('2020-01-01T00:00:00Z');
 
 let testPasswordHash: Promise<string> | undefined;
 

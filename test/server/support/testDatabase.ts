@@ -7,7 +7,7 @@ import { connectDatabase } from '../../../server/src/database/connection';
 import { migrateDatabase } from '../../../server/src/database/migrate';
 import { MIGRATIONS_DIRECTORY } from '../../../server/src/paths';
 
-export type TestDatabase = { url: string; drop: () => Promise<void> };
+type TestDatabase = { url: string; drop: () => Promise<void> };
 
 const createDatabaseName = () => `leeward_test_${randomUUID().replaceAll('-', '')}`;
 
