@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { NEED_APPEARANCE } from '@/components/first-aid/needAppearance';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import type { FirstAidNeed } from '@leeward/domain';
+import { useNavigation } from '@react-navigation/native';
+
+export const NeedSuggestion = ({ need }: { need: FirstAidNeed }) => {
+  const { t } = useTranslation(['help', 'firstAid']);
+  const navigation = useNavigation();
+  const { icon, color } = NEED_APPEARANCE[need];
+  const title = t(`firstAid:needs.${need}`);
+  const subtitle = t('needFinder.suggestion');
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${subtitle}: ${title}`);
+  }, [title, subtitle]);
+
+  const openNeed = () => {
+    Keyboard.dismiss();
+    navigation.navigate('FirstAidNeed', { need });
+  };
+
+  return (
+    <Card tint={color} hasPadding={false}>
+      <ListRow icon={icon} color={color} title={title} subtitle={subtitle} onPress={openNeed} />
+    </Card>
+  );
+};

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useHelpRegion } from '@/hooks/useHelpRegion';
+import { getHelpRegion, type HelpRegionCode } from '@leeward/domain';
+
+import { AdviceCard } from './AdviceCard';
+import { CallCard } from './CallCard';
+import { RegionSheet } from './RegionSheet';
+
+/** The crisis line and the emergency number of the user's region, with advice in place of a number that we lack. */
+export const RegionNumbers = () => {
+  const { t } = useTranslation('help');
+  const { regionCode, setRegionCode } = useHelpRegion();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const region = getHelpRegion(regionCode);
+
+  const selectRegion = (selectedCode: HelpRegionCode) => {
+    setRegionCode(selectedCode);
+    setIsSheetOpen(false);
+  };
+
+  return (
+    <Section
+      title={t(`regions.${regionCode}`)}
+      action={{ label: t('region.change'), onPress: () => setIsSheetOpen(true) }}
+    >
+      {region?.crisisLine ? (
+        <CallCard title={t('crisisLine.title')} color="sea" {...region.crisisLine} />
+      ) : (
+        <AdviceCard title={t('crisisLine.title')} color="sea">
+          <Text variant="small">{t('crisisLine.unlisted')}</Text>
+        </AdviceCard>
+      )}
+      {region ? (
+        <CallCard
+          title={t('emergency.title')}
+          color="lamp"
+          name={t('emergency.name')}
+          number={region.emergencyNumber}
+        />
+      ) : (
+        <AdviceCard title={t('emergency.title')} color="lamp">
+          <Text variant="small">{t('emergency.unlisted')}</Text>
+        </AdviceCard>
+      )}
+      {isSheetOpen && (
+        <RegionSheet selectedCode={regionCode} onSelect={selectRegion} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </Section>
+  );
+};
