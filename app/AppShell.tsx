@@ -4,6 +4,7 @@ import { useEntitlementLifecycle } from '@/hooks/useEntitlement';
 import { useReminderLifecycle } from '@/hooks/useReminder';
 import { useIsSignedIn } from '@/hooks/useSession';
 import { useSyncLifecycle } from '@/hooks/useSyncLifecycle';
+import { resumeSessionCleanup } from '@/stores/sessionStore';
 import { NavigationContainer } from '@react-navigation/native';
 
 import { AppLockGuard } from './lock/AppLockGuard';
@@ -26,6 +27,7 @@ export const AppShell = () => {
   useReminderLifecycle();
 
   useEffect(() => {
+    void resumeSessionCleanup();
     const timer = setTimeout(loadDeferredChunk, CHUNK_PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);

@@ -6,6 +6,7 @@ import {
   endSession,
   onSessionEnd,
   restoreSession,
+  resumeSessionCleanup,
   startSession,
   updateSessionUser,
   useSessionStore
@@ -65,4 +66,15 @@ test('ignores a user update that arrives after sign-out', async () => {
   await endSession('signed_out');
   await updateSessionUser(TEST_USER);
   expect(storage.values.size).toBe(0);
+});
+
+test('repeats a clean-up that a kill interrupted', async () => {
+  const listener = jest.fn().mockReturnValueOnce(new Promise(() => undefined));
+  const unsubscribe = onSessionEnd(listener);
+  void endSession('signed_out');
+
+  await resumeSessionCleanup();
+  unsubscribe();
+
+  expect(listener).toHaveBeenNthCalledWith(2, { userId: TEST_USER.id, reason: 'signed_out' });
 });

@@ -4,9 +4,11 @@ import type { User } from '@leeward/domain';
 
 const TOKEN_KEY = 'session.token';
 const USER_KEY = 'session:user';
+const UNFINISHED_CLEANUP_KEY = 'session:unfinishedCleanup';
 
 export type SessionEndReason = 'signed_out' | 'expired' | 'account_deleted';
-type SessionEndListener = (event: { userId: string; reason: SessionEndReason }) => unknown;
+type SessionEndEvent = { userId: string; reason: SessionEndReason };
+type SessionEndListener = (event: SessionEndEvent) => unknown;
 type SessionState = { token: string | null; user: User | null };
 
 const SIGNED_OUT: SessionState = { token: null, user: null };
@@ -48,17 +50,31 @@ export const updateSessionUser = async (user: User): Promise<void> => {
   await getServices().storage.setItem(USER_KEY, JSON.stringify(user));
 };
 
+const cleanUpSession = async (event: SessionEndEvent) => {
+  const { secrets, storage } = getServices();
+  // One failed step must not prevent the others.
+  await Promise.allSettled([
+    storage.setItem(UNFINISHED_CLEANUP_KEY, JSON.stringify(event)),
+    secrets.removeSecret(TOKEN_KEY),
+    storage.removeItems([USER_KEY]),
+    ...[...sessionEndListeners].map(async (listener) => listener(event))
+  ]);
+  await storage.removeItems([UNFINISHED_CLEANUP_KEY]);
+};
+
 export const endSession = async (reason: SessionEndReason): Promise<void> => {
   const { user } = useSessionStore.getState();
   if (!user) return;
-  const { secrets, storage } = getServices();
-  const listeners = [...sessionEndListeners];
   useSessionStore.setState(SIGNED_OUT);
-  // One failed clean-up must not prevent the others.
-  pendingCleanup = Promise.allSettled([
-    secrets.removeSecret(TOKEN_KEY),
-    storage.removeItems([USER_KEY]),
-    ...listeners.map(async (listener) => listener({ userId: user.id, reason }))
-  ]);
+  pendingCleanup = cleanUpSession({ userId: user.id, reason });
+  await pendingCleanup;
+};
+
+/** Finishes a clean-up that a kill interrupted. Call it once, after the listeners are registered. */
+export const resumeSessionCleanup = async (): Promise<void> => {
+  const serializedEvent = await getServices().storage.getItem(UNFINISHED_CLEANUP_KEY);
+  if (!serializedEvent) return;
+  useSessionStore.setState(SIGNED_OUT);
+  pendingCleanup = cleanUpSession(JSON.parse(serializedEvent) as SessionEndEvent);
   await pendingCleanup;
 };
