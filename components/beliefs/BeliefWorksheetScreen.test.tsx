@@ -91,6 +91,11 @@ test('a worksheet quotes and references the entry that it started from', async (
   expect(await readWorksheets()).toMatchObject([{ data: { journalEntryId: 'entry-1' } }]);
 });
 
+test('the crisis banner shows for the text of an earlier step', async () => {
+  await openStoredWorksheet({ status: 'draft', thought: 'I want to kill myself' });
+  expect(await screen.findByText('You deserve support', {}, { timeout: 10_000 })).toBeVisible();
+});
+
 describe('with a full store', () => {
   beforeEach(async () => {
     const storage = createFillableStorage();

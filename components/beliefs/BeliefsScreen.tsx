@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { SyncStatusLine } from '@/components/sync/SyncStatusLine';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenActivity } from '@/components/ui/ScreenActivity';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { Spinner } from '@/components/ui/Spinner';
 import { NoRecordsCard } from '@/components/writing/NoRecordsCard';
@@ -41,15 +40,13 @@ export const BeliefsScreen = () => {
       isScrollable={false}
       footer={worksheets.length > 0 && <Button icon={plusIcon} label={t('newWorksheet')} onPress={startWorksheet} />}
     >
-      <ScreenActivity>
-        <ScreenList
-          data={worksheets}
-          renderItem={renderItem}
-          refreshControl={refreshControl}
-          ListHeaderComponent={<SyncStatusLine />}
-          ListEmptyComponent={isLoaded ? emptyCard : <Spinner />}
-        />
-      </ScreenActivity>
+      <ScreenList
+        data={worksheets}
+        renderItem={renderItem}
+        refreshControl={refreshControl}
+        ListHeaderComponent={<SyncStatusLine />}
+        ListEmptyComponent={isLoaded ? emptyCard : <Spinner />}
+      />
     </Screen>
   );
 };

@@ -9,9 +9,10 @@ import {
   readRecords,
   storeRecords
 } from '@/test/support/writingActions';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
+import { DateTimeInput as AndroidDateTimeInput } from './editor/date-input/DateTimeInput.android';
 import { JournalEditorScreen } from './JournalEditorScreen';
 
 const STORED_ENTRY = createEntry('entry-1', { situation: 'A tense call', ...BERLIN_NEW_YEAR });
@@ -79,9 +80,10 @@ describe('a new entry', () => {
     expect(await readEntries()).toEqual([]);
   });
 
-  test('is stored although its text mentions a crisis', async () => {
+  test('can be saved while the crisis banner shows', async () => {
     await renderScreen(JournalEditorScreen);
     await enterText('What happened', 'I want to kill myself');
+    expect(await screen.findByText('You deserve support', {}, { timeout: 10_000 })).toBeVisible();
     await pressControl('Save');
     expect(await readEntries()).toHaveLength(1);
   });
@@ -194,6 +196,21 @@ describe('a stored entry', () => {
     await act(async () => useToastStore.getState().queue.at(-1).action.onPress());
     expect(await readEntries()).toEqual([STORED_ENTRY.data]);
   });
+});
+
+test.each([
+  [/^Date/, 'date'],
+  [/^Time/, 'time']
+])('on Android the row %s returns the result of the %s dialog', async (name, mode) => {
+  const [value, selectedDate] = [new Date(2020, 5, 15), new Date(2020, 5, 14)];
+  const openDialog = jest
+    .spyOn(DateTimePickerAndroid, 'open')
+    .mockImplementation(({ onValueChange }) => onValueChange({}, selectedDate));
+  const onChange = jest.fn();
+  await renderScreen(() => <AndroidDateTimeInput value={value} maximumDate={value} onChange={onChange} />);
+  await pressControl(name);
+  expect(openDialog).toHaveBeenCalledWith(expect.objectContaining({ mode, value }));
+  expect(onChange).toHaveBeenCalledWith(selectedDate);
 });
 
 test('an unknown entry id shows a message', async () => {

@@ -89,6 +89,24 @@ test.describe('in a long journal that is scrolled down', () => {
   });
 });
 
+test('on a small phone the crisis banner is in view in the search and in the last field of the editor', async ({
+  page,
+  server,
+  account
+}) => {
+  const banner = getButton(page, /^You deserve support/);
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await addSampleJournal(server, account);
+  await openSignedIn(page, account, '/journal');
+  await page.getByRole('textbox').fill('I want to kill myself');
+  await expect(banner).toBeInViewport({ ratio: 1 });
+
+  await getButton(page, 'New entry').click();
+  await getButton(page, 'What I did differently').click();
+  await page.keyboard.insertText('I want to kill myself');
+  await expect(banner).toBeInViewport({ ratio: 1 });
+});
+
 test('a bar of the pattern view opens the entries that it counts', async ({ page, server, account }) => {
   await addSampleJournal(server, account);
   await createMap(server, account, { fight: 5 });

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { SyncStatusLine } from '@/components/sync/SyncStatusLine';
 import { Button } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/MessageCard';
-import { ScreenActivity } from '@/components/ui/ScreenActivity';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
@@ -59,27 +58,25 @@ export const EntryList = ({ list, onOpenDraft }: Props) => {
   }, [appliedFilter, isFocused]);
 
   return (
-    <ScreenActivity>
-      <ScreenList
-        ref={listRef}
-        data={results}
-        renderItem={({ item, index }) => (
-          <EntryRow entry={item} previousEntry={results[index - 1]} query={appliedFilter.query} />
-        )}
-        refreshControl={refreshControl}
-        ListHeaderComponent={
-          isFiltered ? (
-            <ResultCount list={list} />
-          ) : (
-            <View className="-mt-2">
-              <SyncStatusLine />
-              <DraftCard onPress={onOpenDraft} />
-            </View>
-          )
-        }
-        // Lets the last entry scroll clear of the floating button.
-        ListFooterComponent={<View className="h-16" />}
-      />
-    </ScreenActivity>
+    <ScreenList
+      ref={listRef}
+      data={results}
+      renderItem={({ item, index }) => (
+        <EntryRow entry={item} previousEntry={results[index - 1]} query={appliedFilter.query} />
+      )}
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        isFiltered ? (
+          <ResultCount list={list} />
+        ) : (
+          <View className="-mt-2">
+            <SyncStatusLine />
+            <DraftCard onPress={onOpenDraft} />
+          </View>
+        )
+      }
+      // Lets the last entry scroll clear of the floating button.
+      ListFooterComponent={<View className="h-16" />}
+    />
   );
 };

@@ -13,7 +13,6 @@ import { sortNewestFirst } from './entry';
 const DEFAULT_BELIEF_STRENGTH = 50;
 
 export const WORKSHEET_TEXT_FIELDS = ['thought', 'evidenceFor', 'evidenceAgainst', 'alternative'] as const;
-export type WorksheetTextField = (typeof WORKSHEET_TEXT_FIELDS)[number];
 
 /** Each step is named after the field that answers it. */
 export const WORKSHEET_STEPS = [
