@@ -4,7 +4,7 @@ export type HelpRegion = {
   crisisLine?: { name: string; number: string };
 };
 
-/** By ISO 3166-1 code. docs/crisis-help.md lists the same numbers for confirmation before a release. */
+/** By ISO 3166-1 code. Keep the table in docs/crisis-help.md in step. */
 const HELP_REGIONS = {
   AR: { emergencyNumber: '911' },
   AT: { emergencyNumber: '112', crisisLine: { name: 'Telefonseelsorge', number: '142' } },

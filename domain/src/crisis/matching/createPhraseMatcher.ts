@@ -28,7 +28,8 @@ const findSequenceEnd = (sequence: string[], tokens: string[], start: number): n
 const findPhraseEnd = (slots: Slot[], tokens: string[], start: number, slotIndex = 0): number | null => {
   const slot = slots[slotIndex];
   if (!slot) return start;
-  for (const sequence of slot) {
+  if (slot.firstWords && !slot.firstWords.has(tokens[start]) && tokens[start] !== SOFT_BREAK) return null;
+  for (const sequence of slot.sequences) {
     const sequenceEnd = findSequenceEnd(sequence, tokens, start);
     const phraseEnd = sequenceEnd === null ? null : findPhraseEnd(slots, tokens, sequenceEnd, slotIndex + 1);
     if (phraseEnd !== null) return phraseEnd;
@@ -60,12 +61,12 @@ const maskExceptions = (exceptionIndex: PhraseIndex, tokens: string[]): string[]
 const createPhraseIndex = (phrases: string[], parsePhrase: (phrase: string) => Slot[]): PhraseIndex => {
   const phraseIndex: PhraseIndex = new Map();
   for (const phrase of phrases) {
-    const [firstSlot = [], ...otherSlots] = parsePhrase(phrase);
-    for (const sequence of firstSlot) {
+    const [firstSlot, ...otherSlots] = parsePhrase(phrase);
+    for (const sequence of firstSlot?.sequences ?? []) {
       const [firstWord] = sequence;
       if (!firstWord || firstWord === ANY_WORD) throw new Error(`Phrase "${phrase}" must start with a required word.`);
       const indexedPhrases = phraseIndex.get(firstWord) ?? [];
-      indexedPhrases.push([[sequence], ...otherSlots]);
+      indexedPhrases.push([{ sequences: [sequence] }, ...otherSlots]);
       phraseIndex.set(firstWord, indexedPhrases);
     }
   }
