@@ -8,6 +8,9 @@ import phoneIcon from '@iconify-icons/mdi/phone';
 
 import { callNumber } from './callNumber';
 
+// A longer number would wrap on a screen 320 points wide.
+const MAX_LARGE_NUMBER_LENGTH = 12;
+
 type Props = { title: string; name: string; number: string; color: ColorName };
 
 export const CallCard = ({ title, name, number, color }: Props) => {
@@ -23,7 +26,7 @@ export const CallCard = ({ title, name, number, color }: Props) => {
         <Text variant="overline" color={color}>
           {title}
         </Text>
-        <Text variant="title">{number}</Text>
+        <Text variant={number.length > MAX_LARGE_NUMBER_LENGTH ? 'heading' : 'title'}>{number}</Text>
         <Text variant="small" color="mist">
           {name}
         </Text>

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useIsSignedIn } from '@/hooks/useSession';
-import planIcon from '@iconify-icons/mdi/shield-sun-outline';
+import planIcon from '@iconify-icons/mdi/lighthouse-on';
 import { useNavigation } from '@react-navigation/native';
 
 import { AdviceCard } from './AdviceCard';

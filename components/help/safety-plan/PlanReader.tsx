@@ -8,8 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { NoRecordsCard } from '@/components/writing/NoRecordsCard';
 import { showToast } from '@/stores/toastStore';
+import planIcon from '@iconify-icons/mdi/lighthouse-on';
 import editIcon from '@iconify-icons/mdi/pencil-outline';
-import planIcon from '@iconify-icons/mdi/shield-sun-outline';
 import { listFilledSafetySteps, SAFETY_PLAN_ID, type SafetyPlanData } from '@leeward/domain';
 
 import { RegionNumbers } from '../RegionNumbers';
