@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FormikProvider } from 'formik';
 import { EarlierVersionsButton } from '@/components/sync/EarlierVersionsButton';
-import { ScreenScrollView } from '@/components/ui/Screen';
 import { DeleteRecordButton } from '@/components/writing/DeleteRecordButton';
 import { LeaveGuard } from '@/components/writing/LeaveGuard';
 import { WritingScreen } from '@/components/writing/WritingScreen';
@@ -36,25 +35,23 @@ export const WorksheetFlow = (input: WorksheetInput) => {
         }
         texts={WORKSHEET_TEXT_FIELDS.map((field) => form.values[field])}
         errorMessage={worksheet.errorMessage}
+        pageIndex={stepIndex}
         footer={<WorksheetFooter worksheet={worksheet} />}
       >
-        {/* The key starts each page at its top. */}
-        <ScreenScrollView key={stepIndex}>
-          <EarlierVersionsButton
-            kind="beliefWorksheet"
-            id={worksheetId}
-            hasUnsavedChanges={worksheet.hasUnsavedChanges}
-            onRestore={worksheet.restoreVersion}
+        <EarlierVersionsButton
+          kind="beliefWorksheet"
+          id={worksheetId}
+          hasUnsavedChanges={worksheet.hasUnsavedChanges}
+          onRestore={worksheet.restoreVersion}
+        />
+        {step ? (
+          <StepPage key={step} step={step} />
+        ) : (
+          <ReviewPage
+            worksheet={form.values}
+            onEdit={(editedStep) => worksheet.setStepIndex(WORKSHEET_STEPS.indexOf(editedStep))}
           />
-          {step ? (
-            <StepPage step={step} />
-          ) : (
-            <ReviewPage
-              worksheet={form.values}
-              onEdit={(editedStep) => worksheet.setStepIndex(WORKSHEET_STEPS.indexOf(editedStep))}
-            />
-          )}
-        </ScreenScrollView>
+        )}
       </WritingScreen>
       <LeaveGuard isActive={worksheet.hasUnsavedChanges} />
     </FormikProvider>

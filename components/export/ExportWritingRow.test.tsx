@@ -7,6 +7,7 @@ import {
 } from '@/test/support/journalFixtures';
 import { renderScreen } from '@/test/support/renderScreen';
 import { pressControl, storeRecords } from '@/test/support/writingActions';
+import { act } from '@testing-library/react-native';
 
 import { ExportWritingRow } from './ExportWritingRow';
 
@@ -70,12 +71,18 @@ beforeEach(async () => {
   ({ shareFile } = (await renderScreen(ExportWritingRow)).fileSharing);
 });
 
+const runExport = async () => {
+  await pressControl(/^Export/);
+  // React Query reports the end of a mutation in a timer.
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+};
+
 const getLastToastMessage = () => useToastStore.getState().queue.at(-1).message;
 
 test('exports unsent writing unchanged while the server is unreachable', async () => {
   await storeRecords('journalEntry', [ENTRY]);
   await storeRecords('beliefWorksheet', [{ id: 'worksheet-1', data: createFinishedWorksheetData() }]);
-  await pressControl(/^Export/);
+  await runExport();
 
   const [{ content }] = shareFile.mock.lastCall;
   expect(content.slice(content.indexOf('Journal\n'))).toBe(EXPECTED_SECTIONS);
@@ -83,12 +90,12 @@ test('exports unsent writing unchanged while the server is unreachable', async (
 
 test('the file says so if the device has never finished a sync', async () => {
   await storeRecords('journalEntry', [ENTRY]);
-  await pressControl(/^Export/);
+  await runExport();
   expect(shareFile.mock.lastCall[0].content).toContain('writing from other devices may be missing');
 });
 
 test('shares no file when nothing has been written', async () => {
-  await pressControl(/^Export/);
+  await runExport();
   expect(shareFile).not.toHaveBeenCalled();
   expect(getLastToastMessage()).toBe('There is nothing to export yet.');
 });
@@ -96,6 +103,6 @@ test('shares no file when nothing has been written', async () => {
 test('reports a failure to share the file', async () => {
   shareFile.mockRejectedValue(new Error('No space left on device'));
   await storeRecords('journalEntry', [ENTRY]);
-  await pressControl(/^Export/);
+  await runExport();
   expect(getLastToastMessage()).toBe('The file couldn’t be exported. Please try again.');
 });

@@ -66,14 +66,16 @@ export const JournalScreen = () => {
           </View>
           <FilterBar list={list} />
           <EntryList list={list} onOpenDraft={startEntry} />
-          <IconButton
-            icon={plusIcon}
-            color="night"
-            size={30}
-            label={t('newEntry')}
-            className="absolute bottom-5 right-5 h-14 w-14 bg-sea shadow-lg shadow-night"
-            onPress={startEntry}
-          />
+          {list.results.length > 0 && (
+            <IconButton
+              icon={plusIcon}
+              color="night"
+              size={30}
+              label={t('newEntry')}
+              className="absolute bottom-5 right-5 h-14 w-14 bg-sea shadow-lg shadow-night"
+              onPress={startEntry}
+            />
+          )}
         </>
       )}
     </Screen>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { CrisisBanner } from '@/components/help/CrisisBanner';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -11,26 +11,52 @@ type Props = {
   texts: string[];
   errorMessage: string | undefined;
   footer: ReactNode;
-  /** The scrolling part. */
+  /** A change scrolls to the top. */
+  pageIndex?: number;
   children: ReactNode;
 };
 
 /** Keeps the crisis banner, a save error and the footer's buttons in view while the form scrolls. */
-export const WritingScreen = ({ title, actions, texts, errorMessage, footer, children }: Props) => (
-  <Screen
-    title={title}
-    actions={actions}
-    isScrollable={false}
-    footer={
-      <>
-        {errorMessage ? <Notice isError message={errorMessage} /> : null}
-        {footer}
-      </>
-    }
-  >
-    <View className="px-5">
-      <CrisisBanner text={texts.join('\n')} />
-    </View>
-    {children}
-  </Screen>
-);
+export const WritingScreen = ({ title, actions, texts, errorMessage, footer, pageIndex, children }: Props) => {
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollOffsetRef = useRef(0);
+  const bannerHeightRef = useRef(0);
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [pageIndex]);
+
+  // Otherwise the banner would push the field that the user is typing in out of view.
+  const compensateBannerHeight = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    const heightChange = layout.height - bannerHeightRef.current;
+    bannerHeightRef.current = layout.height;
+    if (heightChange === 0 || scrollOffsetRef.current <= 0) return;
+    scrollRef.current?.scrollTo({ y: scrollOffsetRef.current + heightChange, animated: false });
+  };
+
+  return (
+    <Screen
+      title={title}
+      actions={actions}
+      isScrollable={false}
+      footer={
+        <>
+          {errorMessage ? <Notice isError message={errorMessage} /> : null}
+          {footer}
+        </>
+      }
+    >
+      <View className="px-5" onLayout={compensateBannerHeight}>
+        <CrisisBanner text={texts.join('\n')} />
+      </View>
+      <ScrollView
+        ref={scrollRef}
+        contentContainerClassName="gap-4 px-5 pb-6"
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
+      >
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+};

@@ -101,10 +101,12 @@ test('on a small phone the crisis banner is in view in the search and in the las
   await page.getByRole('textbox').fill('I want to kill myself');
   await expect(banner).toBeInViewport({ ratio: 1 });
 
+  await getButton(page, 'Clear search').click();
   await getButton(page, 'New entry').click();
   await getButton(page, 'What I did differently').click();
   await page.keyboard.insertText('I want to kill myself');
   await expect(banner).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('textbox', { name: 'What I did differently' })).toBeInViewport();
 });
 
 test('a bar of the pattern view opens the entries that it counts', async ({ page, server, account }) => {

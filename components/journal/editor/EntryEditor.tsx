@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { FormikProvider } from 'formik';
 import { EarlierVersionsButton } from '@/components/sync/EarlierVersionsButton';
 import { Button } from '@/components/ui/Button';
-import { ScreenScrollView } from '@/components/ui/Screen';
 import { LeaveGuard } from '@/components/writing/LeaveGuard';
 import { WritingScreen } from '@/components/writing/WritingScreen';
 import { listEntryTexts } from '@leeward/domain';
@@ -27,22 +26,20 @@ export const EntryEditor = (input: EntryEditorInput) => {
         errorMessage={editor.errorMessage}
         footer={<Button label={t('common:actions.save')} onPress={editor.form.submitForm} />}
       >
-        <ScreenScrollView contentContainerClassName="gap-4 px-5 pb-6">
-          {editor.isDraftRestored && <RestoredDraftNotice onDiscard={() => editor.resetEditor(storedData)} />}
-          <EarlierVersionsButton
-            kind="journalEntry"
-            id={entryId}
-            hasUnsavedChanges={editor.hasChanges}
-            onRestore={editor.resetEditor}
-          />
-          <EntryDateField />
-          <EmotionsField isNewEntry={!entryId} />
-          <EntryTextField name="situation" />
-          <ReactionPatternField />
-          <OptionalEntryTextField name="reaction" />
-          <OptionalEntryTextField name="insight" />
-          <OptionalEntryTextField name="differentlyNote" />
-        </ScreenScrollView>
+        {editor.isDraftRestored && <RestoredDraftNotice onDiscard={() => editor.resetEditor(storedData)} />}
+        <EarlierVersionsButton
+          kind="journalEntry"
+          id={entryId}
+          hasUnsavedChanges={editor.hasChanges}
+          onRestore={editor.resetEditor}
+        />
+        <EntryDateField />
+        <EmotionsField isNewEntry={!entryId} />
+        <EntryTextField name="situation" />
+        <ReactionPatternField />
+        <OptionalEntryTextField name="reaction" />
+        <OptionalEntryTextField name="insight" />
+        <OptionalEntryTextField name="differentlyNote" />
       </WritingScreen>
       <LeaveGuard isActive={editor.isLeaveGuarded} onDiscard={editor.deleteDraft} />
     </FormikProvider>
