@@ -8,7 +8,12 @@ const resolveImage = (name) => path.join(__dirname, 'assets/images', `${name}.pn
 const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
 // Firebase's config plugins throw without these files.
 const hasFirebase = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
-const FIREBASE_PLUGINS = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+const FIREBASE_PLUGINS = [
+  // With Swift Package Manager, Crashlytics' build phase looks for the plist outside the directory that Expo puts it in.
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }]
+];
 
 module.exports = {
   name: 'Leeward',
@@ -36,8 +41,6 @@ module.exports = {
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     'expo-secure-store',
     ['expo-local-authentication', { faceIDPermission: 'Leeward uses Face ID to unlock your private writing.' }],
-    // React Native Firebase resolves its iOS SDK with Swift Package Manager, which requires dynamic frameworks.
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     ...(hasFirebase ? FIREBASE_PLUGINS : []),
     path.join(__dirname, 'tools/build/withAsyncStorageSize.js')
   ]

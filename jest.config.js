@@ -12,7 +12,6 @@ const UNTRANSPILED_PACKAGES = [
   '@iconify-icons',
   'cookie',
   'jose',
-  'moti',
   'nativewind',
   'sonner-native',
   'standard-navigation'

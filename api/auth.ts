@@ -4,7 +4,7 @@ import { apiClient } from './client';
 
 export type Credentials = { email: string; password: string };
 export type Registration = Credentials & { displayName: string };
-export type CodeSubmission = { pendingId: string; code: string };
+type CodeSubmission = { pendingId: string; code: string };
 
 const requestCode = async (path: string, body: object) =>
   (await apiClient.post<{ pendingId: string }>(path, body)).data.pendingId;

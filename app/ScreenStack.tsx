@@ -15,7 +15,8 @@ const renderScreen = (screen: StackScreen) => <Stack.Screen key={screen.name} {.
 /** A stack of `screens` and the public screens. It opens on the first of `screens`. */
 export const ScreenStack = ({ screens }: { screens: StackScreen[] }) => (
   <Stack.Navigator
-    screenOptions={{ headerShown: false }}
+    // On iOS 26 the default back swipe starts anywhere, also on a slider.
+    screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
     screenLayout={({ route, children }) =>
       UNFRAMED_ROUTES.includes(route.name) ? children : <ScreenFrame>{children}</ScreenFrame>
     }

@@ -7,7 +7,7 @@ import { useNetworkStore } from '@/stores/networkStore';
 import type { componentGetters } from './deferredChunk';
 
 type ComponentGetters = typeof componentGetters;
-export type DeferredName = keyof ComponentGetters;
+type DeferredName = keyof ComponentGetters;
 
 const useChunkStore = create<{ getters: ComponentGetters | null; error: unknown }>(() => ({
   getters: null,

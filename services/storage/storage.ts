@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { KeyValueStorage } from './types';
@@ -25,14 +26,30 @@ const listEntries: KeyValueStorage['listEntries'] = async (prefix) => {
   });
 };
 
+const restoreValue = (key: string, value: string | null | undefined) =>
+  typeof value === 'string' ? AsyncStorage.setItem(key, value) : AsyncStorage.removeItem(key);
+
+const setItems: KeyValueStorage['setItems'] = async (entries) => {
+  // multiSet rejects an empty array.
+  if (entries.length === 0) return;
+  if (Platform.OS !== 'ios') return AsyncStorage.multiSet(entries);
+
+  // After a failed disk write iOS keeps the new values in memory, so a retry would take them for stored.
+  const keys = entries.map(([key]) => key);
+  const previousValues = await getItems(keys);
+  try {
+    await AsyncStorage.multiSet(entries);
+  } catch (error) {
+    await Promise.allSettled(keys.map((key, index) => restoreValue(key, previousValues[index])));
+    throw error;
+  }
+};
+
 export const storage: KeyValueStorage = {
   getItem: (key) => AsyncStorage.getItem(key),
   getItems,
-  setItem: (key, value) => AsyncStorage.setItem(key, value),
-  setItems: async (entries) => {
-    // multiSet rejects an empty array.
-    if (entries.length > 0) await AsyncStorage.multiSet(entries);
-  },
+  setItem: (key, value) => setItems([[key, value]]),
+  setItems,
   removeItems: (keys) => AsyncStorage.multiRemove(keys),
   listKeys,
   listEntries
