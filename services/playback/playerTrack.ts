@@ -1,15 +1,20 @@
+import { Platform } from 'react-native';
 import type { VideoPlayer, VideoSource } from 'expo-video';
 
 import type { Track, TrackListener, TrackSource, TrackStatus } from './types';
 
 export const PROGRESS_INTERVAL_SEC = 0.2;
 const END_TOLERANCE_SEC = 0.5;
+/** Native players store the volume as a 32-bit float. */
+const VOLUME_TOLERANCE = 1e-6;
 const LOCK_SCREEN_ARTIST = 'Leeward';
 
 type Options = { isLooping?: boolean; isStreamCached?: boolean };
 
 const createVideoSource = ({ location, title, artworkUrl }: TrackSource, isStreamCached: boolean): VideoSource => {
-  const metadata = { title, artist: LOCK_SCREEN_ARTIST, artwork: artworkUrl ?? undefined };
+  // The lock screen fetches artwork over HTTP, so it cannot show a bundled cover.
+  const artwork = artworkUrl?.startsWith('http') ? artworkUrl : undefined;
+  const metadata = { title, artist: LOCK_SCREEN_ARTIST, artwork };
   if (typeof location === 'number') return { assetId: location, metadata };
   return { uri: location, metadata, useCaching: isStreamCached && location.startsWith('http') };
 };
@@ -85,7 +90,10 @@ export const createPlayerTrack = (
       player.currentTime = positionSec;
     },
     setVolume: (volume) => {
+      if (Math.abs(player.volume - volume) < VOLUME_TOLERANCE) return;
       player.volume = volume;
+      // On Android two queued volume writes re-post each other forever. This getter waits for the main queue to drain.
+      if (Platform.OS === 'android') void player.currentTime;
     },
     setLockScreenControls: (isShown) => {
       player.showNowPlayingNotification = isShown;

@@ -9,7 +9,7 @@ export type TrackSource = {
 };
 
 export type TrackListener = {
-  /** Also called for changes made outside the app: lock-screen controls, a phone call, unplugged headphones. */
+  /** Also called for changes made outside the app: by the lock-screen controls or a phone call. */
   onStatusChange: (status: TrackStatus) => void;
   /** Driven by a native clock, so it is called while a locked phone has suspended JavaScript timers. */
   onProgress: (positionSec: number) => void;
