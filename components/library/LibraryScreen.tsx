@@ -1,25 +1,18 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ContentRow } from '@/components/content/ContentRow';
-import { CrisisBanner } from '@/components/help/CrisisBanner';
 import { IconButton } from '@/components/ui/IconButton';
-import { MessageCard } from '@/components/ui/MessageCard';
-import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenList } from '@/components/ui/ScreenList';
 import { SearchField } from '@/components/ui/SearchField';
 import historyIcon from '@iconify-icons/mdi/history';
-import magnifyIcon from '@iconify-icons/mdi/magnify';
 import downloadIcon from '@iconify-icons/mdi/tray-arrow-down';
-import type { ContentItem } from '@leeward/domain';
+import type { LibraryFilter } from '@leeward/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 
+import { LibraryResults } from './LibraryResults';
 import { TypeFilter } from './TypeFilter';
-import { useLibrarySearch } from './useLibrarySearch';
 
-const renderItem = ({ item }: { item: ContentItem }) => <ContentRow item={item} />;
+const NO_FILTER: LibraryFilter = { query: '', type: null };
 
 const LibraryActions = () => {
   const { t } = useTranslation(['library', 'downloads']);
@@ -44,36 +37,22 @@ const LibraryActions = () => {
 
 export const LibraryScreen = () => {
   const { t } = useTranslation('library');
-  const { catalogueQuery, filter, results, updateFilter, clearFilter } = useLibrarySearch();
-  const listRef = useRef<FlashListRef<ContentItem>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const clearFilter = useCallback(() => setFilter(NO_FILTER), []);
+  // The field shows a keystroke at once, however long the list takes to render.
+  const deferredFilter = useDeferredValue(filter);
 
   return (
     <Screen isTab isScrollable={false} title={t('title')} actions={<LibraryActions />}>
       <View className="px-5">
-        <SearchField label={t('search')} value={filter.query} onChangeText={(query) => updateFilter({ query })} />
+        <SearchField
+          label={t('search')}
+          value={filter.query}
+          onChangeText={(query) => setFilter({ ...filter, query })}
+        />
       </View>
-      <TypeFilter selectedType={filter.type} onSelect={(type) => updateFilter({ type })} />
-      <ScreenList
-        ref={listRef}
-        data={results}
-        renderItem={renderItem}
-        ListHeaderComponent={<CrisisBanner text={filter.query} />}
-        ListFooterComponent={
-          <View className="pt-3">
-            {!catalogueQuery.data && <QueryFallback query={catalogueQuery} />}
-            {catalogueQuery.data && results.length === 0 && (
-              <MessageCard
-                icon={magnifyIcon}
-                color="mist"
-                title={t('noResults.title')}
-                message={t('noResults.message')}
-                action={{ label: t('noResults.action'), onPress: clearFilter }}
-              />
-            )}
-          </View>
-        }
-      />
+      <TypeFilter selectedType={filter.type} onSelect={(type) => setFilter({ ...filter, type })} />
+      <LibraryResults filter={deferredFilter} onClearFilter={clearFilter} />
     </Screen>
   );
 };

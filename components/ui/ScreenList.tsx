@@ -2,6 +2,8 @@ import type { Ref } from 'react';
 import { View } from 'react-native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 
+import { ScreenActivity } from './ScreenActivity';
+
 const CONTENT_STYLE = { paddingHorizontal: 20, paddingTop: 8, paddingBottom: 24 };
 // FlashList's default would keep the old first row in view, and so hide a row added above it.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
@@ -13,12 +15,14 @@ type Props<Row> = FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> };
 
 /** The list of a `Screen` with `isScrollable={false}`. */
 export const ScreenList = <Row extends { id: string }>(props: Props<Row>) => (
-  <FlashList
-    keyExtractor={getRowId}
-    contentContainerStyle={CONTENT_STYLE}
-    ItemSeparatorComponent={RowGap}
-    maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-    keyboardShouldPersistTaps="handled"
-    {...props}
-  />
+  <ScreenActivity>
+    <FlashList
+      keyExtractor={getRowId}
+      contentContainerStyle={CONTENT_STYLE}
+      ItemSeparatorComponent={RowGap}
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  </ScreenActivity>
 );
