@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { use } from 'react';
 import { useDownloadStore } from '@/stores/downloadStore';
 import { useNetworkStore } from '@/stores/networkStore';
 import { usePlayRequestStore } from '@/stores/playback/playbackStore';
 import type { ContentItem, FirstAidNeed } from '@leeward/domain';
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
 
 import { useIsPremium } from './useEntitlement';
 
@@ -17,30 +17,16 @@ const getPlayableVersion = (item: ContentItem): ContentItem => {
 /** Returns a function that plays an item and opens the Player. A locked item opens the Paywall and plays after a purchase. */
 export const usePlayItem = () => {
   const navigation = useNavigation();
+  const navigationContainer = use(NavigationContainerRefContext);
   const isPremium = useIsPremium();
-  const lockedItem = useRef<ContentItem | null>(null);
-
-  const openPlayer = useCallback(
-    (item: ContentItem, firstAidNeed: FirstAidNeed | null) => {
-      usePlayRequestStore.setState({ request: { item: getPlayableVersion(item), firstAidNeed } });
-      navigation.navigate('Player', { itemId: item.id });
-    },
-    [navigation]
-  );
-
-  useEffect(
-    () =>
-      navigation.addListener('focus', () => {
-        const item = lockedItem.current;
-        lockedItem.current = null;
-        if (item && isPremium) openPlayer(item, null);
-      }),
-    [navigation, isPremium, openPlayer]
-  );
 
   return (item: ContentItem, firstAidNeed: FirstAidNeed | null = null) => {
-    if (!item.isPremium || isPremium) return openPlayer(item, firstAidNeed);
-    lockedItem.current = item;
-    navigation.navigate('Paywall');
+    if (item.isPremium && !isPremium) {
+      usePlayRequestStore.setState({ lockedRequest: { item, routeKey: navigationContainer?.getCurrentRoute()?.key } });
+      navigation.navigate('Paywall');
+      return;
+    }
+    usePlayRequestStore.setState({ request: { item: getPlayableVersion(item), firstAidNeed } });
+    navigation.navigate('Player', { itemId: item.id });
   };
 };

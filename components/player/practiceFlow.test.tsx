@@ -11,6 +11,7 @@ import { fakeVideo } from '@/test/support/fakeVideo';
 import { createPracticeItem } from '@/test/support/practiceFixtures';
 import { renderScreen } from '@/test/support/renderScreen';
 import { TEST_USER } from '@/test/support/testServices';
+import { NavigationContainer, NavigationIndependentTree } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
@@ -56,16 +57,18 @@ const Stack = createNativeStackNavigator();
 
 const renderFlow = (FirstScreen, options = {}) => {
   const Flow = () => (
-    <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="First" component={FirstScreen} />
-        <Stack.Screen name="FirstAidNeed" component={FirstAidNeedScreen} />
-        <Stack.Screen name="Player" component={PlayerScreen} />
-        <Stack.Screen name="Paywall" component={Paywall} />
-      </Stack.Navigator>
-      <MiniPlayer />
-      <PlaybackHost />
-    </>
+    <NavigationIndependentTree>
+      <NavigationContainer>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="First" component={FirstScreen} />
+          <Stack.Screen name="FirstAidNeed" component={FirstAidNeedScreen} />
+          <Stack.Screen name="Player" component={PlayerScreen} />
+          <Stack.Screen name="Paywall" component={Paywall} />
+        </Stack.Navigator>
+        <MiniPlayer />
+        <PlaybackHost />
+      </NavigationContainer>
+    </NavigationIndependentTree>
   );
   return renderScreen(Flow, { api, ...options });
 };

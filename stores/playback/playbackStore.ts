@@ -40,7 +40,11 @@ export const usePlaybackStore = create<PlaybackState>(() => ({
 
 export const selectIsRunning = ({ status }: PlaybackState): boolean => status === 'playing' || status === 'loading';
 
-type PlayRequest = { item: ContentItem; firstAidNeed: FirstAidNeed | null };
+type PlayRequestState = {
+  request: { item: ContentItem; firstAidNeed: FirstAidNeed | null } | null;
+  /** The item that opened the Paywall, and the route that the user returns to. */
+  lockedRequest: { item: ContentItem; routeKey: string | undefined } | null;
+};
 
 /** Hands an item to the engine, which is in the deferred chunk and may load after the tap on Home. */
-export const usePlayRequestStore = create<{ request: PlayRequest | null }>(() => ({ request: null }));
+export const usePlayRequestStore = create<PlayRequestState>(() => ({ request: null, lockedRequest: null }));

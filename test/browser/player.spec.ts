@@ -5,7 +5,6 @@ import { expect, test } from './support/fixtures';
 import { openSignedIn } from './support/session';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const getVisibleText = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 const getAudibleMedia = (page: Page) =>
   page.evaluate(() =>
@@ -64,7 +63,7 @@ test('acceptance check 8: offline, a downloaded sound plays and loops, and anoth
 
   await playFromLibrary(page, 'Steady rain');
   await expectAudibleCount(page, 1);
-  await seekToFraction(page, 0.9);
+  await seekToFraction(page, 0.92);
   await page.waitForFunction(() =>
     [...document.querySelectorAll('video')].some((media) => media.currentTime > 100 && media.readyState > 2)
   );
@@ -89,6 +88,14 @@ test('a guest gets from Welcome to sound in three taps while the server never an
   await getButton(page, 'Stress').click();
   await getButton(page, /^The long exhale/).click();
   await expectAudibleCount(page, 1);
+});
+
+test('Home and first aid open while the server never answers', async ({ page, account }) => {
+  await page.route('**/api/**', () => undefined);
+  await openSignedIn(page, account);
+  await getButton(page, /^First aid/).click();
+  await getButton(page, 'Tension').click();
+  await expect(getButton(page, /^Unclench/)).toBeVisible();
 });
 
 test('a breathing practice has a pacer, a soundscape and a transcript', async ({ page, account }) => {
@@ -177,6 +184,13 @@ test('a video fills the screen with step captions, and continues when the Player
   await expectAudibleCount(page, 1);
 });
 
+test('a locked item plays after a purchase', async ({ page, account }) => {
+  await openSignedIn(page, account, '/library');
+  await playFromLibrary(page, 'Stream over stones');
+  await getButton(page, /^Subscribe/).click();
+  await expectAudibleCount(page, 1);
+});
+
 test('the chest holds today’s card and a favourite', async ({ page, account }) => {
   await openSignedIn(page, account, '/player/unclench');
   await getButton(page, 'Add to favourites').click();
@@ -194,6 +208,6 @@ test('English narration is labelled in the Spanish app', async ({ openDevice }) 
   const page = await openDevice({ locale: 'es-ES' });
   await page.goto('/player/double-sigh');
   await getButton(page, 'Reproducir').click();
-  await expect(getVisibleText(page, 'Audio en inglés')).toBeVisible();
+  await expect(page.getByText('Audio en inglés')).toBeVisible();
   await auditScreen(page, 'player-spanish');
 });
