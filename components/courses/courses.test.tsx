@@ -145,7 +145,7 @@ describe('an exercise', () => {
     it('asks before leaving', async () => {
       await pressButton('Back');
 
-      expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+      expect(await screen.findByRole('button', { name: 'Discard changes' })).toBeOnTheScreen();
     });
 
     it('saves on request once the device can store it', async () => {

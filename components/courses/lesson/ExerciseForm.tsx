@@ -6,10 +6,10 @@ import { EarlierVersionsButton } from '@/components/sync/EarlierVersionsButton';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
+import { LeaveGuard } from '@/components/writing/LeaveGuard';
 import lockIcon from '@iconify-icons/mdi/lock-outline';
 import { DEFAULT_TEXT_LIMIT, type Lesson } from '@leeward/domain';
 
-import { UnsavedAnswerGuard } from './UnsavedAnswerGuard';
 import { useExerciseAnswers } from './useExerciseAnswers';
 
 export const ExerciseForm = ({ lesson }: { lesson: Lesson }) => {
@@ -45,7 +45,7 @@ export const ExerciseForm = ({ lesson }: { lesson: Lesson }) => {
         );
       })}
       {hasFailedSave && <Button variant="secondary" label={t('common:actions.save')} onPress={retryFailedSaves} />}
-      <UnsavedAnswerGuard isActive={hasFailedSave} />
+      <LeaveGuard isActive={hasFailedSave} />
     </View>
   );
 };
