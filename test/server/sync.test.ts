@@ -100,12 +100,23 @@ const defineSyncTests = (server) => {
       expect(response.changes).toMatchObject([{ id: 'valid' }]);
     });
 
+    it('reads a null `deleted` as false', async () => {
+      const { changes } = await client.sendChanges([createEntryChange('a', 'Text', { deleted: null })]);
+      expect(changes).toMatchObject([{ data: { situation: 'Text' } }]);
+    });
+
     it('rejects a request with more than 200 changes', async () => {
       await expect(client.sendChanges(createEntryChanges(201))).rejects.toThrow('status 400');
     });
   });
 
   describe('pull', () => {
+    it('starts from the beginning if the request omits `cursor` and `changes`', async () => {
+      await client.sendChanges([createEntryChange('a')]);
+      const { body } = await server.request('POST', '/sync', { token: client.token, body: {} });
+      expect(body.changes).toMatchObject([{ id: 'a' }]);
+    });
+
     it('returns nothing after a current cursor', async () => {
       const { cursor } = await client.sendChanges([createEntryChange('a')]);
       expect(await client.sendChanges([], cursor)).toMatchObject({ cursor, more: false, changes: [] });
@@ -197,6 +208,37 @@ const defineSyncTests = (server) => {
       expect(responses.flatMap(({ refused }) => refused.map(({ code }) => code))).toEqual(
         Array(103).fill('person_limit')
       );
+    });
+  });
+
+  describe('changes without partStamps', () => {
+    const createPersonEdit = (data, minute) =>
+      createChange('genogramPerson', 'a', data, { updatedAt: createStamp(minute), baseUpdatedAt: createStamp(0) });
+    const notesEdit = createPersonEdit(createPersonData({ notes: 'New notes' }), 1);
+    const laterMove = createPersonEdit(createPersonData({ x: 50 }), 2);
+
+    const applyInOrder = async (changes) => {
+      for (const change of changes) await client.sendChanges([change]);
+      return (await client.pullAll()).records[0];
+    };
+
+    beforeEach(() => client.sendChanges(createPersonChanges(['a'])));
+
+    it.each([
+      ['first', [laterMove, notesEdit]],
+      ['last', [notesEdit, laterMove]]
+    ])('do not revert notes with a later move that arrives %s', async (_order, changes) => {
+      expect((await applyInOrder(changes)).data).toMatchObject({ notes: 'New notes', x: 50 });
+    });
+
+    it('keep the text of a conflicting move as an earlier version', async () => {
+      const moveWithNotes = createPersonEdit(createPersonData({ notes: 'Other notes', x: 50 }), 2);
+      const { earlierVersions } = await applyInOrder([notesEdit, moveWithNotes]);
+      expect(earlierVersions).toMatchObject([{ data: { notes: 'Other notes' } }]);
+    });
+
+    it('apply a deletion that arrives after a later move', async () => {
+      expect((await applyInOrder([laterMove, createPersonEdit(null, 1)])).deleted).toBe(true);
     });
   });
 

@@ -1,8 +1,9 @@
 import { applyGenogramWrite, assertGenogramWrite, createGenogramGraph, sortWrites } from './genogramIntegrity';
+import { inferPartStamps } from './inferPartStamps';
 import { isEqualJson } from './json';
 import { getLastEditStamp, mergeChange, overwriteRecord, type ServerRecord } from './mergeChange';
 import { parseRecordData } from './parseRecordData';
-import type { RecordChange, SyncRefusal } from './protocol';
+import type { ParsedChange, SyncRefusal } from './protocol';
 import { RecordError, type RefusalCode } from './recordError';
 import { getRecordKey, type RecordData, type RecordReference, type RecordWrite } from './recordKinds';
 
@@ -30,7 +31,7 @@ export const listRelatedPeople = (data: RecordData | null): RecordReference[] =>
  */
 export const applyChanges = (
   storedRecords: ServerRecord[],
-  changes: RecordChange[],
+  changes: ParsedChange[],
   createId: () => string
 ): ChangeOutcome => {
   const records = new Map(storedRecords.map((record) => [getRecordKey(record), record]));
@@ -58,7 +59,8 @@ export const applyChanges = (
   for (const change of sortWrites(changes)) {
     const key = getRecordKey(change);
     const stored = records.get(key);
-    const merged = deleteIfOrphaned(mergeChange(stored, change, createId));
+    const partStamps = change.hasPartStamps ? change.partStamps : inferPartStamps(stored, change);
+    const merged = deleteIfOrphaned(mergeChange(stored, { ...change, partStamps }, createId));
     try {
       // Two valid versions can merge into one that has too many answers.
       if (merged.data && !isEqualJson(merged.data, change.data)) parseRecordData(merged.kind, merged.data);

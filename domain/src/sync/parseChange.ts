@@ -1,7 +1,7 @@
 import { MAX_EARLIER_VERSION_COUNT } from './earlierVersions';
 import { isPlainObject, isTimestamp, isValidId } from './fieldSchemas';
 import { parseRecordData } from './parseRecordData';
-import type { EarlierVersion, EditSeries, PartStamps, RecordChange } from './protocol';
+import type { EarlierVersion, EditSeries, ParsedChange, PartStamps } from './protocol';
 import { RecordError } from './recordError';
 import { isRecordKind, type RecordData, type RecordKind } from './recordKinds';
 import { stampAllParts } from './recordParts';
@@ -49,13 +49,14 @@ const parseDeviceData = (kind: RecordKind, value: unknown): RecordData =>
     : parseRecordData(kind, value);
 
 /** Validates a change from a device, fills in its defaults and clamps future stamps to `nowMs`. Throws a RecordError. */
-export const parseChange = (input: Record<string, unknown>, nowMs: number): RecordChange => {
-  const { kind, deleted = false, baseUpdatedAt = null, series, partStamps } = input;
+export const parseChange = (input: Record<string, unknown>, nowMs: number): ParsedChange => {
+  const { kind, baseUpdatedAt = null, series, partStamps } = input;
+  const isDeleted = input.deleted ?? false;
   if (!isRecordKind(kind)) throw new RecordError('unknown_kind');
-  if (typeof deleted !== 'boolean') throwInvalidValue();
+  if (typeof isDeleted !== 'boolean') throwInvalidValue();
   const changeId = parseId(input.changeId);
   const updatedAt = parseStamp(input.updatedAt, nowMs);
-  const data = deleted ? null : parseDeviceData(kind, input.data);
+  const data = isDeleted ? null : parseDeviceData(kind, input.data);
   return {
     changeId,
     kind,
@@ -65,6 +66,7 @@ export const parseChange = (input: Record<string, unknown>, nowMs: number): Reco
     data,
     series: series === undefined ? { id: changeId, index: 0 } : parseSeries(series),
     partStamps: partStamps === undefined ? stampAllParts(kind, data, updatedAt) : parsePartStamps(partStamps, nowMs),
+    hasPartStamps: partStamps !== undefined,
     addedVersions: parseList(input.addedVersions ?? [], MAX_EARLIER_VERSION_COUNT).map((version) =>
       parseVersion(kind, version, nowMs)
     ),

@@ -26,7 +26,7 @@ type SyncChange = RecordReference & {
   data?: RecordData;
   /** Default: a series of one, identified by `changeId`. */
   series?: EditSeries;
-  /** The parts that were edited since the base. Default: every part, at `updatedAt`. */
+  /** The parts that were edited since the base. By default the server infers them. */
   partStamps?: PartStamps;
   addedVersions?: EarlierVersion[];
   removedVersionIds?: string[];
@@ -34,6 +34,9 @@ type SyncChange = RecordReference & {
 
 /** A change with every default filled in. `data` is null for a deletion. */
 export type RecordChange = Required<Omit<SyncChange, 'deleted' | 'data'>> & { data: RecordData | null };
+
+/** A change that the server has validated. Without `hasPartStamps`, its `partStamps` name every part. */
+export type ParsedChange = RecordChange & { hasPartStamps: boolean };
 
 /** The server's version of a record. */
 export type SyncedRecord = RecordReference & {

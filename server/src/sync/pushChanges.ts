@@ -4,7 +4,7 @@ import {
   type ChangeOutcome,
   GENOGRAM_KINDS,
   listRelatedPeople,
-  type RecordChange
+  type ParsedChange
 } from '@leeward/domain';
 
 import type { SyncCounter, SyncStore } from './store';
@@ -12,7 +12,7 @@ import type { SyncCounter, SyncStore } from './store';
 export type PushResult = ChangeOutcome & { counter: SyncCounter };
 
 /** Optimistic: a new record takes one query and an edit two. Returns undefined if the stored record was another. */
-const tryPushChange = async (store: SyncStore, userId: string, change: RecordChange) => {
+const tryPushChange = async (store: SyncStore, userId: string, change: ParsedChange) => {
   const stored = change.baseUpdatedAt === null ? undefined : await store.findRecord(userId, change);
   const outcome = applyChanges(stored ? [stored.record] : [], [change], randomUUID);
   const [record] = outcome.writtenRecords;
@@ -22,7 +22,7 @@ const tryPushChange = async (store: SyncStore, userId: string, change: RecordCha
   return counter && { ...outcome, counter };
 };
 
-export const pushChanges = async (store: SyncStore, userId: string, changes: RecordChange[]): Promise<PushResult> => {
+export const pushChanges = async (store: SyncStore, userId: string, changes: ParsedChange[]): Promise<PushResult> => {
   const [firstChange] = changes;
   if (!firstChange) {
     return { writtenRecords: [], acceptedRecords: [], refused: [], counter: await store.getCounter(userId) };

@@ -19,7 +19,7 @@ const changeSchema = Type.Object({
   deleted: describeField('True for a deletion'),
   data: describeField('The whole record. Required unless deleted'),
   series: describeField('{id, index} of successive edits that share a base'),
-  partStamps: describeField('The edit time of each part that was edited since the base'),
+  partStamps: describeField('The edit time of each part that was edited since the base. Inferred if absent'),
   addedVersions: describeField('Earlier versions to keep, each {id, updatedAt, data}'),
   removedVersionIds: describeField('The ids of earlier versions to discard')
 });
@@ -37,8 +37,8 @@ const syncedRecordSchema = Type.Object({
 const syncSchema = {
   summary: "Push a device's changes and pull the records written after its cursor",
   body: Type.Object({
-    cursor: createNullableSchema(Type.String({ maxLength: 200 })),
-    changes: Type.Array(changeSchema, { maxItems: MAX_CHANGES_PER_REQUEST })
+    cursor: Type.Optional(createNullableSchema(Type.String({ maxLength: 200 }))),
+    changes: Type.Optional(Type.Array(changeSchema, { maxItems: MAX_CHANGES_PER_REQUEST }))
   }),
   response: {
     200: Type.Object({

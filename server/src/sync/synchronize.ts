@@ -1,7 +1,7 @@
 import {
   getRecordKey,
   parseChange,
-  type RecordChange,
+  type ParsedChange,
   type SyncRefusal,
   type SyncResponse,
   toRefusal,
@@ -15,7 +15,7 @@ import { pullRecords } from './pullRecords';
 import { pushChanges } from './pushChanges';
 import type { SyncStore } from './store';
 
-type UnvalidatedRequest = { cursor: string | null; changes: { kind: string; id: string }[] };
+type UnvalidatedRequest = { cursor?: string | null; changes?: { kind: string; id: string }[] };
 
 /** Handles one sync request. An invalid change is refused on its own and does not affect the others. */
 export const synchronize = async (
@@ -25,9 +25,9 @@ export const synchronize = async (
   request: UnvalidatedRequest
 ): Promise<SyncResponse> => {
   const nowMs = clock.now().getTime();
-  const validChanges: RecordChange[] = [];
+  const validChanges: ParsedChange[] = [];
   const refused: SyncRefusal[] = [];
-  for (const change of request.changes) {
+  for (const change of request.changes ?? []) {
     try {
       validChanges.push(parseChange(change, nowMs));
     } catch (error) {
@@ -36,7 +36,7 @@ export const synchronize = async (
   }
 
   const pushResult = await pushChanges(store, userId, validChanges);
-  const { records, cursor, more } = await pullRecords(store, userId, request.cursor, pushResult);
+  const { records, cursor, more } = await pullRecords(store, userId, request.cursor ?? null, pushResult);
   const recordsByKey = new Map(
     [...pushResult.acceptedRecords, ...records].map((record) => [getRecordKey(record), record])
   );
