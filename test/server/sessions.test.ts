@@ -78,6 +78,19 @@ describeApi(
         }
       );
 
+      test('logout accepts an empty chunked JSON body', async () => {
+        const { statusCode } = await server.app.inject({
+          method: 'POST',
+          url: '/auth/logout',
+          headers: {
+            authorization: `Bearer ${account.token}`,
+            'content-type': 'application/json',
+            'transfer-encoding': 'chunked'
+          }
+        });
+        expect(statusCode).toBe(204);
+      });
+
       test('a session expires after 90 days without use', async () => {
         server.clock.advance(90 * DAY_MS);
         expect(await getUser()).toMatchObject({ status: 401, body: { code: 'unauthorized' } });

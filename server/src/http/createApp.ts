@@ -2,6 +2,7 @@ import { fastify, LogController } from 'fastify';
 import helmet from 'helmet';
 import cors from '@fastify/cors';
 
+import { acceptEmptyBodies } from './acceptEmptyBodies';
 import { ApiError } from './ApiError';
 import type { App, TypeBoxTypeProvider } from './app';
 import { handleError } from './handleError';
@@ -55,12 +56,7 @@ export const createApp = async ({ allowedOrigins, trustedProxies = [], log }: Ht
     reply.header('cache-control', 'no-store');
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
-  app.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
-    // Some HTTP clients send a Content-Type without a body, which Fastify would reject.
-    const hasBody = Number(headers['content-length']) > 0 || headers['transfer-encoding'] !== undefined;
-    if (!hasBody) headers['content-type'] = undefined;
-    done();
-  });
+  acceptEmptyBodies(app);
   await app.register(cors, {
     origin: allowedOrigins,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
