@@ -102,8 +102,13 @@ describeApi('compass', (server) => {
 
     test("gives the tips of the reader's side in the reader's language", async () => {
       await createMap(server, invitee, { freeze: 5 });
-      expect((await invitee.fetchCompass('es')).tips.map(({ id }) => id)).toEqual(
-        TIP_KINDS.map((kind) => `freeze-fight-${kind}-es`)
+      expect((await invitee.fetchCompass('es')).tips).toMatchObject(
+        TIP_KINDS.map((kind) => ({
+          id: `freeze-fight-${kind}-es`,
+          patternA: 'freeze',
+          patternB: 'fight',
+          locale: 'es'
+        }))
       );
     });
 

@@ -48,6 +48,11 @@ describeApi(
         });
       });
 
+      test("a request without a locale gets the user's language", async () => {
+        await server.request('PATCH', '/me', { token, body: { locale: 'es' } });
+        expect((await server.request('GET', '/content', { token })).body.items).toEqual(await listItems('es'));
+      });
+
       test('an unsupported language falls back to English', async () => {
         expect(await listItems('de')).toEqual(await listItems('en'));
       });

@@ -1,11 +1,13 @@
-import type { CompassQueries, CompassStore, Invite, Link, StoredTip } from '../../../server/src/compass/store';
+import type { CompassTip } from '@leeward/domain';
+
+import type { CompassQueries, CompassStore, Invite, Link } from '../../../server/src/compass/store';
 
 import { deleteWhere, type MemoryDatabase } from './memoryDatabase';
 
 export const createMemoryCompassStore = (database: MemoryDatabase): CompassStore => {
   const invites = new Map<string, Invite>();
   const links = new Map<string, Link>();
-  const tips = new Map<string, StoredTip>();
+  const tips = new Map<string, CompassTip>();
   let lastLockedCall: Promise<unknown> = Promise.resolve();
 
   database.onUserDeleted((userId) => {

@@ -1,10 +1,21 @@
+import type { Pattern } from '../map/dimensions';
 import type { AutopilotMap } from '../map/types';
+import type { Locale } from '../text/locale';
 
 /** In display order. */
 export const TIP_KINDS = ['loop', 'phrase', 'self', 'partner'] as const;
 export type TipKind = (typeof TIP_KINDS)[number];
 
-export type CompassTip = { id: string; kind: TipKind; title: string; text: string };
+/** `patternA` is the reader's dominant pattern, and `patternB` the partner's. */
+export type CompassTip = {
+  id: string;
+  patternA: Pattern;
+  patternB: Pattern;
+  kind: TipKind;
+  title: string;
+  text: string;
+  locale: Locale;
+};
 
 export type OpenInvite = { code: string; expiresAt: string };
 

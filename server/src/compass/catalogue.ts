@@ -1,13 +1,13 @@
 import path from 'node:path';
-import { LOCALES } from '@leeward/domain';
+import { type CompassTip, LOCALES } from '@leeward/domain';
 
 import { type LocalizedText, readCatalogueList } from '../catalogue/files';
 
-import type { CompassStore, StoredTip } from './store';
+import type { CompassStore } from './store';
 
-type TipSource = Pick<StoredTip, 'patternA' | 'patternB' | 'kind'> & { title: LocalizedText; text: LocalizedText };
+type TipSource = Pick<CompassTip, 'patternA' | 'patternB' | 'kind'> & { title: LocalizedText; text: LocalizedText };
 
-const convertTip = ({ patternA, patternB, kind, title, text }: TipSource): StoredTip[] =>
+const convertTip = ({ patternA, patternB, kind, title, text }: TipSource): CompassTip[] =>
   LOCALES.map((locale) => ({
     id: [patternA, patternB, kind, locale].join('-'),
     patternA,

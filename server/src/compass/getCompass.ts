@@ -11,8 +11,6 @@ import {
 
 import type { ServerContext } from '../context';
 
-import type { StoredTip } from './store';
-
 const NOTHING_SHARED = { me: null, partner: null, tips: [] };
 
 const toSharedProfile = (displayName: string, { patternScores, strengths }: AutopilotMap): SharedProfile => ({
@@ -22,7 +20,7 @@ const toSharedProfile = (displayName: string, { patternScores, strengths }: Auto
 });
 
 /** A kind of tip that has no translation falls back to DEFAULT_LOCALE. */
-const selectTips = (tips: StoredTip[], locale: Locale): CompassTip[] =>
+const selectTips = (tips: CompassTip[], locale: Locale): CompassTip[] =>
   TIP_KINDS.flatMap((kind) => {
     const tipsOfKind = tips.filter((tip) => tip.kind === kind);
     const availableLocale = tipsOfKind.some((tip) => tip.locale === locale) ? locale : DEFAULT_LOCALE;

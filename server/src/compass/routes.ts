@@ -1,9 +1,10 @@
-import { type Compass, normalizeInviteCode, resolveLocale, STRENGTHS, TIP_KINDS } from '@leeward/domain';
+import { type Compass, LOCALES, normalizeInviteCode, PATTERNS, STRENGTHS, TIP_KINDS } from '@leeward/domain';
 import { Type } from '@sinclair/typebox';
 
 import { HOUR_MS } from '../clock';
 import type { ServerContext } from '../context';
 import type { App } from '../http/app';
+import { getRequestLocale } from '../http/getRequestLocale';
 import {
   createEnumSchema,
   createNullableSchema,
@@ -33,13 +34,21 @@ const profileSchema = createNullableSchema(
   })
 );
 
+const tipSchema = Type.Object({
+  id: Type.String(),
+  patternA: createEnumSchema(PATTERNS),
+  patternB: createEnumSchema(PATTERNS),
+  kind: createEnumSchema(TIP_KINDS),
+  title: Type.String(),
+  text: Type.String(),
+  locale: createEnumSchema(LOCALES)
+});
+
 const compassSchema = Type.Object({
   state: createEnumSchema(['none', 'invited', 'locked', 'ready', 'ended']),
   me: profileSchema,
   partner: profileSchema,
-  tips: Type.Array(
-    Type.Object({ id: Type.String(), kind: createEnumSchema(TIP_KINDS), title: Type.String(), text: Type.String() })
-  ),
+  tips: Type.Array(tipSchema),
   invite: Type.Optional(inviteSchema)
 });
 
@@ -67,8 +76,8 @@ const endLinkSchema = { summary: 'End the link for both people', response: { 204
 export const registerCompassRoutes = (app: App, context: ServerContext): void => {
   const { rateLimiter } = context;
 
-  app.get('/compass', { schema: getCompassSchema }, ({ query, session: { user } }) =>
-    getCompass(context, user, resolveLocale(query.locale ?? user.locale))
+  app.get('/compass', { schema: getCompassSchema }, (request) =>
+    getCompass(context, request.session.user, getRequestLocale(request))
   );
 
   app.post('/invites', { schema: createInviteSchema }, async ({ session: { user } }) => {

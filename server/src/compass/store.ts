@@ -1,4 +1,4 @@
-import type { CompassTip, Locale, Pattern } from '@leeward/domain';
+import type { CompassTip, Pattern } from '@leeward/domain';
 
 /** An `open` invite is expired once `expiresAt` has passed. */
 export type InviteStatus = 'open' | 'accepted' | 'revoked';
@@ -7,8 +7,6 @@ export type Invite = { code: string; inviterId: string; status: InviteStatus; cr
 
 /** One person's side of a link. `partnerId` is null once the link has ended or the partner's account is deleted. */
 export type Link = { userId: string; partnerId: string | null; createdAt: Date };
-
-export type StoredTip = CompassTip & { patternA: Pattern; patternB: Pattern; locale: Locale };
 
 export type CompassQueries = {
   findInvite: (code: string) => Promise<Invite | undefined>;
@@ -28,6 +26,6 @@ export type CompassStore = Pick<CompassQueries, 'findInvite' | 'findOpenInvite' 
     callback: (queries: CompassQueries) => Promise<Result>
   ) => Promise<Result>;
   /** The tips for a reader with `patternA` whose partner has `patternB`, in every locale. */
-  listTips: (patternA: Pattern, patternB: Pattern) => Promise<StoredTip[]>;
-  addCatalogueTips: (tips: StoredTip[]) => Promise<void>;
+  listTips: (patternA: Pattern, patternB: Pattern) => Promise<CompassTip[]>;
+  addCatalogueTips: (tips: CompassTip[]) => Promise<void>;
 };

@@ -1,10 +1,11 @@
 import etag from '@fastify/etag';
-import { DIMENSIONS, resolveLocale } from '@leeward/domain';
+import { DIMENSIONS, type Locale } from '@leeward/domain';
 import { Type } from '@sinclair/typebox';
 
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import type { App } from '../http/app';
+import { getRequestLocale } from '../http/getRequestLocale';
 import { createEnumSchema, identifierSchema, localeQuerySchema } from '../http/schemas';
 import { createMediaUrls } from '../media/mediaUrls';
 
@@ -49,7 +50,7 @@ const listQuestionsSchema = {
 
 export const registerContentRoutes = async (app: App, context: ServerContext): Promise<void> => {
   const { stores, clock } = context;
-  const listItems = (languageTag?: string) => stores.content.listItems(resolveLocale(languageTag), clock.now());
+  const listItems = (locale: Locale) => stores.content.listItems(locale, clock.now());
 
   await app.register(etag);
   app.addHook('onRequest', async (_request, reply) => {
@@ -58,18 +59,18 @@ export const registerContentRoutes = async (app: App, context: ServerContext): P
 
   app.get('/content', { schema: listContentSchema }, async (request) => {
     const mediaUrls = createMediaUrls(context, request);
-    const storedItems = (await listItems(request.query.locale)).filter(({ item }) => !item.isLessonVideo);
+    const storedItems = (await listItems(getRequestLocale(request))).filter(({ item }) => !item.isLessonVideo);
     return { items: storedItems.map((storedItem) => toContentItem(storedItem, mediaUrls)) };
   });
 
   app.get('/first-aid', { config: { isPublic: true }, schema: listFirstAidSchema }, async (request) => {
     const mediaUrls = createMediaUrls(context, request);
-    const storedItems = (await listItems(request.query.locale)).filter(({ item }) => isPublicItem(item));
+    const storedItems = (await listItems(getRequestLocale(request))).filter(({ item }) => isPublicItem(item));
     return { items: storedItems.map((storedItem) => toContentItem(storedItem, mediaUrls)) };
   });
 
   app.get('/content/:id/timeline', { config: { isPublic: true }, schema: getTimelineSchema }, async (request) => {
-    const locale = resolveLocale(request.query.locale);
+    const locale = getRequestLocale(request);
     const storedItem = await stores.content.findItem(request.params.id, locale, clock.now());
     await authorizeItemAccess(context, request, storedItem ? [storedItem.item] : []);
     if (!storedItem) throw new ApiError(404, 'not_found', 'No published item has this id.');
@@ -77,6 +78,6 @@ export const registerContentRoutes = async (app: App, context: ServerContext): P
   });
 
   app.get('/questions', { schema: listQuestionsSchema }, async (request) => ({
-    questions: await stores.content.listQuestions(resolveLocale(request.query.locale))
+    questions: await stores.content.listQuestions(getRequestLocale(request))
   }));
 };
