@@ -155,6 +155,18 @@ describe('the person form', () => {
     expect(await screen.findByDisplayValue('Sang in a choir')).toBeOnTheScreen();
   });
 
+  it('keeps how a new relative is related when the sheet is dismissed', async () => {
+    await renderCanvas(ANA);
+    await pressControl('Add child');
+    await typeText('Name', 'Dee');
+    await pressControl('Adoption', 'radio');
+    await pressControl('Close');
+    await pressControl('Add child');
+    await saveForm();
+    const relation = listRecords('genogramRelation').find(({ data }) => data.toId === findPersonRecord('Dee').id);
+    expect(relation.data.parentType).toBe('adoptive');
+  });
+
   it('keeps notes that changed while it was open as an earlier version', async () => {
     await renderCanvas(ANA);
     await pressControl('Edit');

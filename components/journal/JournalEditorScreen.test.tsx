@@ -37,7 +37,7 @@ describe('a new entry', () => {
     await renderScreen(JournalEditorScreen);
     await pressControl('Anger', 'checkbox');
     await adjustSlider('Anger', 'increment');
-    expect(screen.getByRole('slider', { name: 'Anger' })).toHaveAccessibilityValue({ text: '6 of 10' });
+    expect(screen.getByRole('adjustable', { name: 'Anger' })).toHaveAccessibilityValue({ text: '6 of 10' });
   });
 
   test('stores all five parts and the reaction pattern', async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Pattern } from '@leeward/domain';
 
 export type Participant = { name: string; pattern: Pattern | 'unsure' };
-export type ParticipantKey = 'first' | 'second';
+type ParticipantKey = 'first' | 'second';
 
 export const TALK_STEPS = [
   { kind: 'participants' },

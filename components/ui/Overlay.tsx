@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useIsHiddenByLock } from '@/hooks/useAppLock';
 
 import { GestureRoot } from './GestureRoot';
+import { AppSwitcherCover } from './AppSwitcherCover';
 
 type Props = { label: string; onClose: () => void; children: ReactNode };
 
@@ -25,6 +26,7 @@ export const Overlay = ({ label, onClose, children }: Props) => {
           <View className="flex-1">{children}</View>
         </KeyboardAvoidingView>
       </GestureRoot>
+      <AppSwitcherCover />
     </Modal>
   );
 };

@@ -3,6 +3,7 @@ import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useKeyboardAwareScroll } from './useKeyboardAwareScroll';
 
 type Props = ScreenHeaderProps & {
   children: ReactNode;
@@ -12,16 +13,25 @@ type Props = ScreenHeaderProps & {
   footer?: ReactNode;
 };
 
-export const ScreenScrollView = (props: ScrollViewProps) => (
-  <ScrollView
-    className="flex-1"
-    contentContainerClassName="grow gap-3 px-5 pb-6 pt-2"
-    keyboardShouldPersistTaps="handled"
-    // Lets a hardware keyboard scroll a page that has no controls.
-    tabIndex={0}
-    {...props}
-  />
-);
+export const ScreenScrollView = ({ onScroll, ...props }: ScrollViewProps) => {
+  const { scrollRef, trackScrollOffset } = useKeyboardAwareScroll();
+  return (
+    <ScrollView
+      ref={scrollRef}
+      className="flex-1"
+      contentContainerClassName="grow gap-3 px-5 pb-6 pt-2"
+      keyboardShouldPersistTaps="handled"
+      // Lets a hardware keyboard scroll a page that has no controls.
+      tabIndex={0}
+      scrollEventThrottle={32}
+      onScroll={(event) => {
+        trackScrollOffset(event);
+        onScroll?.(event);
+      }}
+      {...props}
+    />
+  );
+};
 
 export const Screen = ({ children, isScrollable = true, footer, ...headerProps }: Props) => {
   const insets = useSafeAreaInsets();

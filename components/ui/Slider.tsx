@@ -57,7 +57,8 @@ export const Slider = ({
   return (
     <View
       accessible
-      role="slider"
+      // iOS sets the adjustable trait for this prop only, not for role="slider".
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={0}

@@ -1,13 +1,16 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { clsx } from 'clsx';
-import { COLORS } from '@/constants/tokens';
+import { applyOpacity, COLORS } from '@/constants/tokens';
 import { countCodePoints } from '@leeward/domain';
 
 import { Text } from './Text';
 
 const COUNTER_THRESHOLD = 0.9;
+
+// Android draws the highlight in this color as it is. iOS makes it translucent, and uses it for the caret too.
+const SELECTION_COLOR = Platform.OS === 'android' ? applyOpacity('sea', 0.35) : COLORS.sea;
 
 export type TextFieldProps = Omit<TextInputProps, 'maxLength'> & {
   label: string;
@@ -58,7 +61,9 @@ export const TextField = ({
           aria-label={label}
           accessibilityHint={errorMessage ?? hint}
           placeholderTextColor={COLORS.mist}
-          selectionColor={COLORS.sea}
+          selectionColor={SELECTION_COLOR}
+          selectionHandleColor={COLORS.sea}
+          cursorColor={COLORS.sea}
           keyboardAppearance="dark"
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           onFocus={(event) => {

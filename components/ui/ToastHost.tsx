@@ -1,15 +1,26 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { toast, Toaster } from 'sonner-native';
 import { useToastStore } from '@/stores/toastStore';
 
 import { Button } from './Button';
 import { Text } from './Text';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 10_000;
 
+// Clears the tab bar and a screen's footer button.
+const BOTTOM_OFFSET = 84;
+
+// The library's own overlay is modal, which confines VoiceOver to the toast.
+const NonModalOverlay = ({ children }: { children: ReactNode }) => (
+  <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>
+);
+
 export const ToastHost = () => {
+  const insets = useSafeAreaInsets();
   const queue = useToastStore((state) => state.queue);
 
   useEffect(() => {
@@ -33,6 +44,13 @@ export const ToastHost = () => {
     }
   }, [queue]);
 
-  // The offset clears the tab bar and a screen's footer button.
-  return <Toaster theme="dark" position="bottom-center" offset={84} visibleToasts={2} />;
+  return (
+    <Toaster
+      theme="dark"
+      position="bottom-center"
+      offset={insets.bottom + BOTTOM_OFFSET}
+      visibleToasts={2}
+      ToasterOverlayWrapper={Platform.select({ ios: NonModalOverlay })}
+    />
+  );
 };

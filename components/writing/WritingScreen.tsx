@@ -3,6 +3,7 @@ import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { CrisisBanner } from '@/components/help/CrisisBanner';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { useKeyboardAwareScroll } from '@/components/ui/useKeyboardAwareScroll';
 
 type Props = {
   title: string;
@@ -18,12 +19,11 @@ type Props = {
 
 /** Keeps the crisis banner, a save error and the footer's buttons in view while the form scrolls. */
 export const WritingScreen = ({ title, actions, texts, errorMessage, footer, pageIndex, children }: Props) => {
-  const scrollRef = useRef<ScrollView>(null);
-  const scrollOffsetRef = useRef(0);
+  const { scrollRef, scrollOffsetRef, trackScrollOffset } = useKeyboardAwareScroll();
   const bannerHeightRef = useRef(0);
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [pageIndex]);
+  }, [pageIndex, scrollRef]);
 
   // Otherwise the banner would push the field that the user is typing in out of view.
   const compensateBannerHeight = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
@@ -53,7 +53,7 @@ export const WritingScreen = ({ title, actions, texts, errorMessage, footer, pag
         contentContainerClassName="gap-4 px-5 pb-6"
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
+        onScroll={trackScrollOffset}
       >
         {children}
       </ScrollView>

@@ -11,7 +11,7 @@ export const enterText = async (label, text) => fireEventAsync.changeText(await 
 
 /** One swipe of a screen reader. `actionName` is "increment" or "decrement". */
 export const adjustSlider = (name, actionName) =>
-  fireEventAsync(screen.getByRole('slider', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEventAsync(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
 
 export const storeRecords = (kind, records) => act(() => writeRecords(records.map((record) => ({ kind, ...record }))));
 

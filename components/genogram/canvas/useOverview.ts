@@ -5,7 +5,7 @@ import { createPicture, type SkPicture } from '@shopify/react-native-skia';
 
 import { drawScaledImage, rasterizeArea } from '../drawing/images';
 
-export type RecordedDiagram = { picture: SkPicture; bounds: Rectangle };
+type RecordedDiagram = { picture: SkPicture; bounds: Rectangle };
 
 const MAX_OVERVIEW_SCALE = 0.35;
 const MAX_TEXTURE_SIDE = 4096;

@@ -12,7 +12,7 @@ export const NewPersonPage = ({ editor: { genogram, addPerson }, onDone }: Props
   const user = useUser();
   const initialDetails = genogram.people.length === 0 ? { name: user?.displayName, isSelf: true } : {};
   return (
-    <PersonForm formKey="new" initialDetails={initialDetails} onSave={addPerson} onDone={onDone}>
+    <PersonForm formKey="new" initialDetails={initialDetails} onSave={(details) => addPerson(details)} onDone={onDone}>
       <PersonFields genogram={genogram} />
     </PersonForm>
   );

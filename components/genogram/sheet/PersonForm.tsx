@@ -5,30 +5,22 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import {
-  type PersonDetails,
-  type PersonFormValues,
-  toPersonDetails,
-  toPersonFormValues,
-  validatePersonForm
-} from '@leeward/domain';
+import { type PersonDetails, toPersonDetails, toPersonFormValues, validatePersonForm } from '@leeward/domain';
 import { useMutation } from '@tanstack/react-query';
 
-import { usePersonDraft } from './usePersonDraft';
+import { type FormValues, type RelationValues, usePersonDraft } from './usePersonDraft';
 
 type Props = {
   /** Identifies the draft, which keeps what was typed when the sheet is dismissed. */
   formKey: string;
   initialDetails: Partial<PersonDetails>;
-  onSave: (details: PersonDetails) => Promise<void>;
+  onSave: (details: PersonDetails, relation?: RelationValues) => Promise<void>;
   onDone: () => void;
   children: ReactNode;
 };
 
-const pickChangedValues = (values: PersonFormValues, savedValues: PersonFormValues): Partial<PersonFormValues> =>
-  Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => value !== savedValues[name as keyof PersonFormValues])
-  );
+const pickChangedValues = (values: FormValues, savedValues: FormValues): Partial<FormValues> =>
+  Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== savedValues[name as keyof FormValues]));
 
 const LoadedPersonForm = (props: Props & ReturnType<typeof usePersonDraft>) => {
   const { initialDetails, onSave, onDone, children, draft, saveDraft, clearDraft } = props;
@@ -37,12 +29,12 @@ const LoadedPersonForm = (props: Props & ReturnType<typeof usePersonDraft>) => {
   const [draftError, setDraftError] = useState<unknown>();
   const discardDraft = () => clearDraft().then(onDone, setDraftError);
   const save = useMutation({
-    mutationFn: (values: PersonFormValues) => onSave(toPersonDetails(values)),
+    mutationFn: ({ relation, ...values }: FormValues) => onSave(toPersonDetails(values), relation),
     onSuccess: discardDraft
   });
-  const form = useFormik({
+  const form = useFormik<FormValues>({
     initialValues: { ...savedValues, ...draft },
-    validate: (values) => validatePersonForm(values, new Date().getFullYear()),
+    validate: ({ relation, ...values }) => validatePersonForm(values, new Date().getFullYear()),
     onSubmit: (values) => save.mutate(values)
   });
 

@@ -57,7 +57,7 @@ export const IntensityChart = ({ period }: { period: JournalPeriod }) => {
           const y = getIntensityY(intensity);
           return (
             <Fragment key={intensity}>
-              <Line x1={AXIS_WIDTH} x2="100%" y1={y} y2={y} stroke={COLORS.line} />
+              <Line x1={AXIS_WIDTH} x2={width} y1={y} y2={y} stroke={COLORS.line} />
               <SvgText x={0} y={y + 4} fill={COLORS.mist} fontFamily={FONTS.regular} fontSize={12}>
                 {intensity}
               </SvgText>
