@@ -10,3 +10,4 @@ export * from './practice';
 export * from './premium';
 export * from './sync';
 export * from './text';
+export * from './time';

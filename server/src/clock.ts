@@ -1,9 +1,7 @@
+export { DAY_MS, HOUR_MS, MINUTE_MS } from '@leeward/domain';
+
 export type Clock = { now: () => Date };
 
 export const systemClock: Clock = { now: () => new Date() };
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 export const addMilliseconds = (date: Date, milliseconds: number): Date => new Date(date.getTime() + milliseconds);

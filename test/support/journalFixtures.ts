@@ -1,11 +1,10 @@
-import { createJournalEntryData, createWorksheetData, getEntryDay } from '@leeward/domain';
+import { createJournalEntryData, createWorksheetData, DAY_MS, getEntryDay } from '@leeward/domain';
 
 export const MULTILINGUAL_TEXT = 'Größe “x” Привет 👩‍👩‍👧\nsecond line';
 
 /** 1 January 2027 at 00:30 in Berlin, which is still 31 December in UTC. */
 export const BERLIN_NEW_YEAR = { createdAt: '2026-12-31T23:30:00.000Z', utcOffsetMin: 60 };
 
-const DAY_MS = 86_400_000;
 const NOW_MS = Date.now();
 
 export const createEntry = (id, { daysAgo = 0, emotions = {}, ...fields } = {}) => ({

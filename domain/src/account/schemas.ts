@@ -1,6 +1,7 @@
 import { object, string } from 'yup';
 
 import { countCodePoints } from '../text';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 
 const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
@@ -40,7 +41,7 @@ export const passwordSchema = currentPasswordSchema.test(
   (password) => !password || countCodePoints(password) >= MIN_PASSWORD_LENGTH
 );
 
-export const displayNameSchema = createRequiredString((name) => name.replace(/\s+/g, ' ').trim())
+export const displayNameSchema = createRequiredString(collapseWhitespace)
   .test('maxCodePoints', 'too_long', (name) => !name || countCodePoints(name) <= MAX_DISPLAY_NAME_LENGTH)
   .test('printable', 'invalid_value', (name) => !name || !CONTROL_OR_UNPAIRED_SURROGATE.test(name));
 

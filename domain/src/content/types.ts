@@ -43,7 +43,8 @@ export type ContentItem = {
 };
 
 /** `hold` follows an in-breath and `rest` follows an out-breath. `top_up` is a second, short in-breath. */
-export type BreathPhase = 'in' | 'top_up' | 'hold' | 'out' | 'rest';
+export const BREATH_PHASES = ['in', 'top_up', 'hold', 'out', 'rest'] as const;
+export type BreathPhase = (typeof BREATH_PHASES)[number];
 
 export type TimeRange = { startSec: number; endSec: number };
 

@@ -7,8 +7,6 @@ export type Interval = { start: number; end: number };
 
 export const getDistance = (from: Point, to: Point): number => Math.hypot(to.x - from.x, to.y - from.y);
 
-export const getMean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
-
 export const getExtent = (values: number[]): Interval => ({ start: Math.min(...values), end: Math.max(...values) });
 
 export const getMidpoint = ({ start, end }: Interval): number => (start + end) / 2;

@@ -1,5 +1,6 @@
 import { type Pattern, PATTERNS } from '../map/dimensions';
 import { normalizeSearchText } from '../text';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 
 import type { GenogramPerson } from './genogram';
 
@@ -37,7 +38,7 @@ export const parseTraits = (text: string): string[] => {
   const traitByKey = new Map<string, string>();
   for (const entry of text.split(TRAIT_SEPARATOR)) {
     const key = normalizeSearchText(entry);
-    if (key !== '' && !traitByKey.has(key)) traitByKey.set(key, entry.trim().replace(/\s+/g, ' '));
+    if (key !== '' && !traitByKey.has(key)) traitByKey.set(key, collapseWhitespace(entry));
   }
   return [...traitByKey.values()];
 };

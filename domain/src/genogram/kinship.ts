@@ -1,6 +1,6 @@
+import { appendToGroup, findConnectedComponents, getOrThrow } from '../collections';
 import type { ParentType, RelationKind } from '../sync';
 
-import { appendToGroup, findConnectedComponents, getOrThrow } from './collections';
 import { compareByAge, type Genogram, type GenogramPerson, type GenogramRelation } from './genogram';
 
 export const RELATIVE_ROLES = ['parent', 'partner', 'sibling', 'child'] as const;

@@ -1,4 +1,6 @@
-import { type Pattern, PATTERNS } from '../map/dimensions';
+import { getMean, sumValues } from '../collections';
+import type { Pattern } from '../map/dimensions';
+import { getTopPatterns } from '../map/profileShape';
 
 import { type EmotionValence, getEmotionValence } from './emotions';
 import type { JournalEntry } from './entry';
@@ -17,8 +19,6 @@ export type EmotionCount = {
 };
 
 const createPatternCounts = (): PatternCounts => ({ fight: 0, flight: 0, freeze: 0, fawn: 0 });
-
-const sumValues = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 
 export const sumPatternCounts = (patternCounts: PatternCounts): number => sumValues(Object.values(patternCounts));
 
@@ -53,13 +53,12 @@ export const getMeanIntensity = (entries: readonly JournalEntry[], valence: Emot
     .flatMap(({ data }) => data.emotions)
     .filter(({ name }) => getEmotionValence(name) === valence)
     .map(({ intensity }) => intensity);
-  return intensities.length > 0 ? sumValues(intensities) / intensities.length : null;
+  return intensities.length > 0 ? getMean(intensities) : null;
 };
 
 /** Returns the most frequent pattern, or null for a tie or too few entries. */
 export const findLeadingPattern = (patternCounts: PatternCounts): Pattern | null => {
   if (sumPatternCounts(patternCounts) < MIN_TREND_ENTRY_COUNT) return null;
-  const highestCount = Math.max(...Object.values(patternCounts));
-  const [leadingPattern = null, tiedPattern] = PATTERNS.filter((pattern) => patternCounts[pattern] === highestCount);
+  const [leadingPattern = null, tiedPattern] = getTopPatterns(patternCounts);
   return tiedPattern ? null : leadingPattern;
 };

@@ -1,9 +1,7 @@
 import moment, { type Moment } from 'moment';
 
 import type { JournalEntryData } from '../sync/kinds/journalEntry';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+import { DAY_MS, MINUTE_MS } from '../time';
 
 export type EntryTime = Pick<JournalEntryData, 'createdAt' | 'utcOffsetMin'>;
 

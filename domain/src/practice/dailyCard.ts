@@ -1,6 +1,6 @@
 import type { ContentItem } from '../content';
+import { DAY_MS, MINUTE_MS } from '../time';
 
-const DAY_MS = 86_400_000;
 /** A local date is at most one day from the UTC date, so after two days no device's current card can change. */
 const JOIN_DELAY_DAYS = 2;
 
@@ -8,7 +8,7 @@ const getEpochDay = (isoDate: string): number => Math.floor(Date.parse(isoDate) 
 
 /** Returns the calendar date of `now` in the device's time zone, as YYYY-MM-DD. */
 export const getCardDate = (now: Date): string =>
-  new Date(now.getTime() - now.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+  new Date(now.getTime() - now.getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 10);
 
 /**
  * Returns the inspiration card for `date` (YYYY-MM-DD). Cards rotate through a queue, one a day, and a card that is

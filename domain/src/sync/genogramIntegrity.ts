@@ -1,3 +1,5 @@
+import { appendToGroup, findReachableNodes } from '../collections';
+
 import type { GenogramRelationData } from './kinds/genogramRelation';
 import { type GenogramViolationCode, RecordError } from './recordError';
 import type { RecordKind, RecordWrite } from './recordKinds';
@@ -19,12 +21,9 @@ const isSameEdge = (left: RelationEdge, right: RelationEdge): boolean => {
 const isAncestor = (relations: RelationEdge[], ancestorId: string, descendantId: string): boolean => {
   const childIdsByParentId = new Map<string, string[]>();
   for (const { kind, fromId, toId } of relations) {
-    if (kind === 'parent') childIdsByParentId.set(fromId, [...(childIdsByParentId.get(fromId) ?? []), toId]);
+    if (kind === 'parent') appendToGroup(childIdsByParentId, fromId, toId);
   }
-  // A Set iterates over values that are added during the iteration, which makes this a breadth-first search.
-  const visitedIds = new Set([ancestorId]);
-  for (const personId of visitedIds) childIdsByParentId.get(personId)?.forEach((childId) => visitedIds.add(childId));
-  return visitedIds.has(descendantId);
+  return findReachableNodes([ancestorId], (personId) => childIdsByParentId.get(personId) ?? []).has(descendantId);
 };
 
 /** Returns the rule that saving `relation` under `relationId` would break, or null. */

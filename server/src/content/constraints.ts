@@ -1,13 +1,12 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { check } from 'drizzle-orm/pg-core';
-import { type BreathPhase, DEFAULT_LOCALE, LOCALES } from '@leeward/domain';
+import { BREATH_PHASES, DEFAULT_LOCALE, LOCALES } from '@leeward/domain';
 
 import { isOneOf, matchesPattern } from '../catalogue/constraints';
 
 // PostgreSQL shows an editor the name of the violated constraint, so each name is a sentence of at most 63 bytes.
 
 const FILE_NAME_STEM = '^[A-Za-z0-9][A-Za-z0-9._-]{0,90}';
-const BREATH_PHASES: BreathPhase[] = ['in', 'top_up', 'hold', 'out', 'rest'];
 
 export const TRANSLATED_LOCALES = LOCALES.filter((locale) => locale !== DEFAULT_LOCALE);
 

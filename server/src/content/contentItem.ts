@@ -1,5 +1,5 @@
 import {
-  type BreathPhase,
+  BREATH_PHASES,
   CONTENT_TYPES,
   type ContentItem,
   DEFAULT_LOCALE,
@@ -39,7 +39,7 @@ const timeRange = { startSec: Type.Number(), endSec: Type.Number() };
 
 export const timelineSchema = Type.Object({
   captions: Type.Array(Type.Object({ ...timeRange, text: Type.String() })),
-  breathCues: Type.Array(Type.Object({ ...timeRange, phase: Type.Unsafe<BreathPhase>(Type.String()) })),
+  breathCues: Type.Array(Type.Object({ ...timeRange, phase: createEnumSchema(BREATH_PHASES) })),
   steps: Type.Array(Type.Object({ ...timeRange, title: Type.String() }))
 });
 

@@ -1,5 +1,5 @@
+import { getOrThrow } from '../../collections';
 import type { PartnershipStatus } from '../../sync';
-import { getOrThrow } from '../collections';
 import type { Genogram, GenogramPerson } from '../genogram';
 import { getMidpoint, type Interval, type Point } from '../geometry';
 import type { Family, Kinship } from '../kinship';

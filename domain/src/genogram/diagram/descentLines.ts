@@ -1,7 +1,7 @@
+import { appendToGroup, getMean, getOrThrow } from '../../collections';
 import { PARENT_TYPES } from '../../sync';
-import { appendToGroup, getOrThrow } from '../collections';
 import type { GenogramPerson } from '../genogram';
-import { getExtent, getMean, getMidpoint, type Point } from '../geometry';
+import { getExtent, getMidpoint, type Point } from '../geometry';
 import { type Family, type FamilyChild, getFamilyChildren } from '../kinship';
 import { GRID_SIZE, PERSON_TOP } from '../metrics';
 

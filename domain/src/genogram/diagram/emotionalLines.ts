@@ -1,4 +1,4 @@
-import { getOrThrow } from '../collections';
+import { getOrThrow } from '../../collections';
 import type { Genogram, GenogramPerson } from '../genogram';
 import { getExtent, type Point, type Rectangle } from '../geometry';
 import { EMOTIONAL_KINDS } from '../kinship';

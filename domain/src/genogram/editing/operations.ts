@@ -1,6 +1,7 @@
+import { getMean } from '../../collections';
 import { type GenogramRelationData, isEqualJson } from '../../sync';
 import type { Genogram, GenogramPerson, PersonDetails } from '../genogram';
-import { getMean, type Point, snapToGrid } from '../geometry';
+import { type Point, snapToGrid } from '../geometry';
 import type { RelativeRole } from '../kinship';
 import { findFreePosition, placeRelative } from '../layout/placeRelative';
 

@@ -1,6 +1,7 @@
 import { ValidationError } from 'yup';
 
 import { genogramPersonSchema } from '../../sync';
+import { collapseWhitespace } from '../../text/collapseWhitespace';
 import type { PersonDetails } from '../genogram';
 import { parseTraits } from '../highlight';
 
@@ -36,7 +37,7 @@ export const toPersonFormValues = (details: Partial<PersonDetails>): PersonFormV
 
 export const toPersonDetails = (values: PersonFormValues): PersonDetails => ({
   ...values,
-  name: values.name.trim().replace(/\s+/g, ' '),
+  name: collapseWhitespace(values.name),
   birthYear: parseYear(values.birthYear),
   deathYear: values.isDeceased ? parseYear(values.deathYear) : null,
   traits: parseTraits(values.traits)

@@ -1,6 +1,5 @@
-import { appendToGroup, findConnectedComponents, getAdjacentPairs, getOrThrow } from '../collections';
+import { appendToGroup, findConnectedComponents, getAdjacentPairs, getMean, getOrThrow } from '../../collections';
 import { type Genogram, type GenogramPerson, UNKNOWN_YEAR } from '../genogram';
-import { getMean } from '../geometry';
 import { createKinship, findFamilies, getFamilyChildren, type Kinship } from '../kinship';
 
 import { assignGenerations } from './generations';

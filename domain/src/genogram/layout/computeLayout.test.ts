@@ -7,8 +7,8 @@ import {
   tidyGenogram
 } from '@/test/support/genogramFixtures';
 
+import { getAdjacentPairs } from '../../collections';
 import { findRelationViolation, RELATION_KINDS } from '../../sync';
-import { getAdjacentPairs } from '../collections';
 import { createDiagramLines } from '../diagram/createDiagramLines';
 import { createTidyEdit } from '../editing/edit';
 import { createGenogram } from '../genogram';

@@ -1,4 +1,4 @@
-import { appendToGroup, findConnectedComponents } from '../collections';
+import { appendToGroup, findConnectedComponents } from '../../collections';
 import type { Genogram } from '../genogram';
 import { getExtent, type Point, snapToGrid } from '../geometry';
 import { COLUMN_WIDTH, ROW_HEIGHT } from '../metrics';

@@ -1,4 +1,4 @@
-import { findReachableNodes, getAdjacentPairs, getOrThrow } from '../collections';
+import { findReachableNodes, getAdjacentPairs, getOrThrow } from '../../collections';
 import type { GenogramPerson } from '../genogram';
 import type { Family, Kinship } from '../kinship';
 

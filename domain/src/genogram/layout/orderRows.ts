@@ -1,4 +1,4 @@
-import { getMean } from '../geometry';
+import { getMean } from '../../collections';
 
 import type { Block, BlockMember } from './blocks';
 import { placeRow } from './placeRow';

@@ -1,4 +1,5 @@
-import { getExtent, getMean, getMidpoint } from '../geometry';
+import { getMean } from '../../collections';
+import { getExtent, getMidpoint } from '../geometry';
 
 import { type Block, getMemberColumn, type LayoutFamily } from './blocks';
 

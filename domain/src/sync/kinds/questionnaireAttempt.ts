@@ -1,11 +1,12 @@
 import { type InferType, object } from 'yup';
 
+import { MAX_ANSWER, MIN_ANSWER } from '../../map/scoring';
 import { createDictionarySchema, createEnumSchema, createIntegerSchema, timestampSchema } from '../fieldSchemas';
 
-const MAX_ANSWER_COUNT = 100;
+const MAX_QUESTION_COUNT = 100;
 
 export const questionnaireAttemptSchema = object({
-  answers: createDictionarySchema(createIntegerSchema(1, 5).required('required'), MAX_ANSWER_COUNT),
+  answers: createDictionarySchema(createIntegerSchema(MIN_ANSWER, MAX_ANSWER).required('required'), MAX_QUESTION_COUNT),
   /** Only the server sets `submitted` and `submittedAt`. */
   status: createEnumSchema(['in_progress', 'submitted'] as const).default('in_progress'),
   startedAt: timestampSchema.required('required'),

@@ -1,3 +1,7 @@
+export const sumValues = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
+
+export const getMean = (values: number[]): number => sumValues(values) / values.length;
+
 export const getOrThrow = <Key, Value>(map: ReadonlyMap<Key, Value>, key: Key): Value => {
   const value = map.get(key);
   if (value === undefined) throw new Error('map has no entry for key');
