@@ -20,12 +20,7 @@ import { startMailSink } from './mailSink';
 import { ensureDevDatabase } from './postgres';
 import { createSandboxPurchaseVerifier } from './sandboxPurchaseVerifier';
 
-type DevServerOptions = {
-  storeKind: StoreKind;
-  port: number;
-  /** Without it, media URLs use the host that each client connected to: localhost or the LAN address. */
-  publicUrl?: string;
-};
+type DevServerOptions = { storeKind: StoreKind; port: number };
 
 type DevServer = { url: string; inboxUrl: string; accounts: SampleAccount[]; stop: () => Promise<void> };
 
@@ -33,7 +28,7 @@ const printMail = (message: MailMessage) =>
   console.log(`Mail to ${message.to}: ${message.subject} ${extractCode(message) ?? ''}`);
 
 /** Starts the real API with local stand-ins for mail, Apple and the stores' billing. Phones on the LAN can reach it. */
-export const startDevServer = async ({ storeKind, port, publicUrl }: DevServerOptions): Promise<DevServer> => {
+export const startDevServer = async ({ storeKind, port }: DevServerOptions): Promise<DevServer> => {
   const cleanupSteps: (() => Promise<void>)[] = [];
   const stop = async () => {
     for (const runCleanup of cleanupSteps.splice(0).reverse()) await runCleanup();
@@ -52,7 +47,6 @@ export const startDevServer = async ({ storeKind, port, publicUrl }: DevServerOp
 
     const app = await createServer({
       ...DEV_SETTINGS,
-      publicUrl,
       stores,
       mailer: createSmtpMailer(mailSink.smtpUrl, 'Leeward <hello@example.com>'),
       apple: createAppleClient(appleIssuer.settings),

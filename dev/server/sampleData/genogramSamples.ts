@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   createGenogram,
   createTidyEdit,
@@ -6,10 +5,10 @@ import {
   type GenogramPersonData,
   type GenogramRelationData,
   parseRecordData,
-  previewEdit,
-  type RecordKind
+  previewEdit
 } from '@leeward/domain';
 
+import { createSampleChange, pushSampleChanges } from './sampleChanges';
 import type { SampleContext } from './sampleContext';
 
 // prettier-ignore
@@ -56,21 +55,11 @@ export const createSampleFamily = (): Genogram => {
 };
 
 /** Returns the sync changes that create `genogram`, people first. */
-export const createGenogramChanges = ({ people, relations }: Genogram, now: Date) => {
-  const createChange = (kind: RecordKind, { id, ...data }: { id: string }) => ({
-    changeId: randomUUID(),
-    kind,
-    id,
-    updatedAt: now.toISOString(),
-    baseUpdatedAt: null,
-    data
-  });
-  return [
-    ...people.map((person) => createChange('genogramPerson', person)),
-    ...relations.map((relation) => createChange('genogramRelation', relation))
-  ];
-};
+export const createGenogramChanges = ({ people, relations }: Genogram, now: Date) => [
+  ...people.map(({ id, ...data }) => createSampleChange('genogramPerson', id, data, now)),
+  ...relations.map(({ id, ...data }) => createSampleChange('genogramRelation', id, data, now))
+];
 
 export const addGenogramSamples = async ({ maya, now }: SampleContext): Promise<void> => {
-  await maya.request('POST', '/sync', { cursor: null, changes: createGenogramChanges(createSampleFamily(), now) });
+  await pushSampleChanges(maya, createGenogramChanges(createSampleFamily(), now));
 };

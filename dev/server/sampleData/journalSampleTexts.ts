@@ -1,6 +1,6 @@
 import type { BeliefWorksheetData, EmotionName, JournalEntryData } from '@leeward/domain';
 
-export type SampleEntry = Partial<Omit<JournalEntryData, 'emotions'>> & {
+type SampleEntry = Partial<Omit<JournalEntryData, 'emotions'>> & {
   daysAgo: number;
   time: string;
   emotions: Partial<Record<EmotionName, number>>;

@@ -1,22 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import moment from 'moment';
-import { createJournalEntryData, createWorksheetData, type RecordKind } from '@leeward/domain';
+import { createJournalEntryData, createWorksheetData } from '@leeward/domain';
 
 import { SAMPLE_ENTRIES, SAMPLE_WORKSHEETS } from './journalSampleTexts';
+import { createSampleChange, pushSampleChanges } from './sampleChanges';
 import type { SampleContext } from './sampleContext';
 
 /** Returns the sync changes that create two months of entries, a finished worksheet and a draft. */
 export const createJournalSampleChanges = (now: Date) => {
   const getPastDate = (daysAgo: number, time = '20:00') =>
     moment(now).subtract(daysAgo, 'days').startOf('day').add(moment.duration(time)).toDate();
-  const createChange = (kind: RecordKind, data: object) => ({
-    changeId: randomUUID(),
-    kind,
-    id: randomUUID(),
-    updatedAt: now.toISOString(),
-    baseUpdatedAt: null,
-    data
-  });
 
   const entries = SAMPLE_ENTRIES.map(({ daysAgo, time, emotions, ...fields }) =>
     createJournalEntryData(getPastDate(daysAgo, time), {
@@ -28,11 +21,11 @@ export const createJournalSampleChanges = (now: Date) => {
     createWorksheetData(getPastDate(daysAgo), fields)
   );
   return [
-    ...entries.map((data) => createChange('journalEntry', data)),
-    ...worksheets.map((data) => createChange('beliefWorksheet', data))
+    ...entries.map((data) => createSampleChange('journalEntry', randomUUID(), data, now)),
+    ...worksheets.map((data) => createSampleChange('beliefWorksheet', randomUUID(), data, now))
   ];
 };
 
 export const addJournalSamples = async ({ maya, now }: SampleContext): Promise<void> => {
-  await maya.request('POST', '/sync', { cursor: null, changes: createJournalSampleChanges(now) });
+  await pushSampleChanges(maya, createJournalSampleChanges(now));
 };

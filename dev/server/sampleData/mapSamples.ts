@@ -10,7 +10,7 @@ type SampleMap = { ageInDays: number; answers: Partial<Record<Dimension, number[
 
 const DEFAULT_ANSWER = 2;
 
-const MAYA_RESOURCES = {
+const MAYA_BASE_ANSWERS = {
   trigger_criticism: [5],
   trigger_not_being_heard: [4],
   trigger_time_pressure: [4],
@@ -20,8 +20,8 @@ const MAYA_RESOURCES = {
 };
 
 const MAYA_MAPS: SampleMap[] = [
-  { ageInDays: 75, answers: { ...MAYA_RESOURCES, fight: [5, 5, 4, 5], flight: [4, 3, 4, 4], fawn: [2, 1, 2, 2] } },
-  { ageInDays: 12, answers: { ...MAYA_RESOURCES, fight: [4, 5, 4, 4], flight: [3, 3, 4, 3], freeze: [2, 3, 2, 2] } }
+  { ageInDays: 75, answers: { ...MAYA_BASE_ANSWERS, fight: [5, 5, 4, 5], flight: [4, 3, 4, 4], fawn: [2, 1, 2, 2] } },
+  { ageInDays: 12, answers: { ...MAYA_BASE_ANSWERS, fight: [4, 5, 4, 4], flight: [3, 3, 4, 3], freeze: [2, 3, 2, 2] } }
 ];
 
 const SAM_MAPS: SampleMap[] = [

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@leeward/domain';
 
+import { createSampleChange, pushSampleChanges } from './sampleChanges';
 import type { SampleContext } from './sampleContext';
-
-const DAY_MS = 86_400_000;
 
 const FAVOURITE_ITEM_IDS = ['rain', 'room-to-pause'];
 const SAVED_CARDS = [
@@ -18,26 +18,16 @@ const COMPLETIONS = [
 export const addPracticeSamples = async ({ maya, now }: SampleContext): Promise<void> => {
   const getPastTime = (daysAgo: number) => new Date(now.getTime() - daysAgo * DAY_MS).toISOString();
 
-  const favourites = FAVOURITE_ITEM_IDS.map((id, index) => ({
-    kind: 'favourite',
-    id,
-    data: { contentItemId: id, addedAt: getPastTime(index) }
-  }));
+  const favourites = FAVOURITE_ITEM_IDS.map((id, index) =>
+    createSampleChange('favourite', id, { contentItemId: id, addedAt: getPastTime(index) }, now)
+  );
   const cards = SAVED_CARDS.map(({ daysAgo, contentItemId }) => {
     const date = getPastTime(daysAgo).slice(0, 10);
-    return { kind: 'dailyCard', id: date, data: { date, contentItemId, savedByUser: true } };
+    return createSampleChange('dailyCard', date, { date, contentItemId, savedByUser: true }, now);
   });
-  const completions = COMPLETIONS.map(({ daysAgo, ...fields }) => ({
-    kind: 'completion',
-    id: randomUUID(),
-    data: { ...fields, completedAt: getPastTime(daysAgo) }
-  }));
+  const completions = COMPLETIONS.map(({ daysAgo, ...fields }) =>
+    createSampleChange('completion', randomUUID(), { ...fields, completedAt: getPastTime(daysAgo) }, now)
+  );
 
-  const changes = [...favourites, ...cards, ...completions].map((record) => ({
-    ...record,
-    changeId: randomUUID(),
-    updatedAt: now.toISOString(),
-    baseUpdatedAt: null
-  }));
-  await maya.request('POST', '/sync', { cursor: null, changes });
+  await pushSampleChanges(maya, [...favourites, ...cards, ...completions]);
 };

@@ -2,15 +2,12 @@ import type { Locale } from '@leeward/domain';
 
 import type { CatalogueItem, CatalogueQuestion, ContentStore } from '../../../server/src/content/store';
 
+import { findTranslation, mergeById } from './catalogueEntries';
+
 const joinTranslation = (item: CatalogueItem, locale: Locale) => ({
   item,
-  translation: item.translations.find((translation) => translation.locale === locale) ?? null
+  translation: findTranslation(item.translations, locale)
 });
-
-const mergeById = <Entry extends { id: string }>(existingEntries: Entry[], entries: Entry[]) => [
-  ...existingEntries,
-  ...entries.filter(({ id }) => !existingEntries.some((existingEntry) => existingEntry.id === id))
-];
 
 export const createMemoryContentStore = (): ContentStore => {
   let items: CatalogueItem[] = [];
@@ -28,7 +25,7 @@ export const createMemoryContentStore = (): ContentStore => {
     listQuestions: async (locale) =>
       questions.map(({ translations, ...question }) => ({
         ...question,
-        text: translations.find((translation) => translation.locale === locale)?.text ?? question.text
+        text: findTranslation(translations, locale)?.text ?? question.text
       })),
     addCatalogueItems: async (entries) => {
       items = mergeById(items, entries).sort((first, second) => (first.id < second.id ? -1 : 1));
