@@ -31,7 +31,7 @@ export const createSyncEngine = ({ userId, storage, coordinator, sendRequest, ge
   const hasSendableChange = () => getPendingRecords().some(({ unsent }) => unsent && !unsent.refusalCode);
 
   /** Sends one request and stores its response. Returns true if nothing is left to push or pull. */
-  const exchangeOnce = async (): Promise<boolean> => {
+  const runExchange = async (): Promise<boolean> => {
     const request = await repository.runLocked((records) => buildRequest(records, getPendingRecords()));
     const sentAtMs = getTime();
     const response = await sendRequest(request);
@@ -42,14 +42,14 @@ export const createSyncEngine = ({ userId, storage, coordinator, sendRequest, ge
   };
 
   // One tab at a time, so responses are stored in order. The storage lock is free while a request is in flight.
-  const synchronize = () =>
+  const synchronizeRecords = () =>
     coordinator.runExclusive(keys.syncState, async () => {
       await repository.loadStatus();
       let isComplete = false;
-      while (!isComplete && !isClosed) isComplete = await exchangeOnce();
+      while (!isComplete && !isClosed) isComplete = await runExchange();
     });
 
-  const scheduler = createSyncScheduler({ synchronize, onPhaseChange: notifyListeners });
+  const scheduler = createSyncScheduler({ synchronizeRecords, onPhaseChange: notifyListeners });
   const onEdit = () => {
     if (hasSendableChange()) scheduler.scheduleSyncAfterEdit();
   };

@@ -65,8 +65,8 @@ export const queueEdit = (record: DeviceRecord, edit: RecordEdit, changeId: stri
     ),
     removedVersionIds: [...(previous?.removedVersionIds ?? []), ...removedVersionIds]
   };
-  const editsText = Object.keys(edit.partStamps).some((partName) => isTextPart(kind, partName));
-  return { ...record, unsent: { change, refusalCode: null, hasNewText: editsText || Boolean(unsent?.hasNewText) } };
+  const isTextEdited = Object.keys(edit.partStamps).some((partName) => isTextPart(kind, partName));
+  return { ...record, unsent: { change, refusalCode: null, hasNewText: isTextEdited || Boolean(unsent?.hasNewText) } };
 };
 
 /** Stores the server's version. The unsent change is cleared only if it is the one that the server accepted. */

@@ -11,7 +11,7 @@ const subtractReferences = (references: RecordReference[], excluded: RecordRefer
   return references.filter((reference) => !excludedKeys.has(getRecordKey(reference)));
 };
 
-/** A stored superset of the pending records, which spares the launch a full scan. The caller holds the storage lock. */
+/** A stored superset of the pending records, which avoids a full scan at launch. The caller holds the storage lock. */
 export const createPendingIndex = (storage: KeyValueStorage, keys: StorageKeys) => {
   /** Returns undefined if the index has to be rebuilt. */
   const readReferences = async () => deserializeValue<RecordReference[]>(await storage.getItem(keys.pendingIndex));

@@ -1,14 +1,14 @@
 import { createSyncScheduler } from './syncScheduler';
 
-let synchronize, scheduler;
+let synchronizeRecords, scheduler;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: 0 });
-  synchronize = jest.fn().mockResolvedValue(undefined);
-  scheduler = createSyncScheduler({ synchronize, onPhaseChange: () => undefined });
+  synchronizeRecords = jest.fn().mockResolvedValue(undefined);
+  scheduler = createSyncScheduler({ synchronizeRecords, onPhaseChange: () => undefined });
   scheduler.start();
   await jest.advanceTimersByTimeAsync(0);
-  synchronize.mockClear();
+  synchronizeRecords.mockClear();
 });
 
 afterEach(() => {
@@ -20,13 +20,13 @@ it('synchronizes once shortly after several edits', async () => {
   scheduler.scheduleSyncAfterEdit();
   scheduler.scheduleSyncAfterEdit();
   await jest.advanceTimersByTimeAsync(1000);
-  expect(synchronize).toHaveBeenCalledTimes(1);
+  expect(synchronizeRecords).toHaveBeenCalledTimes(1);
 });
 
 it('doubles the retry delay up to two minutes', async () => {
   jest.spyOn(Math, 'random').mockReturnValue(1);
   const attemptTimesSec = [];
-  synchronize.mockImplementation(async () => {
+  synchronizeRecords.mockImplementation(async () => {
     attemptTimesSec.push(Date.now() / 1000);
     throw new Error('The server is unreachable.');
   });
@@ -36,7 +36,7 @@ it('doubles the retry delay up to two minutes', async () => {
 });
 
 it('reports a failure until a retry succeeds', async () => {
-  synchronize.mockRejectedValueOnce(new Error('The server is unreachable.'));
+  synchronizeRecords.mockRejectedValueOnce(new Error('The server is unreachable.'));
   await scheduler.syncNow();
   expect(scheduler.getPhase()).toBe('failed');
   await jest.runAllTimersAsync();
@@ -45,7 +45,7 @@ it('reports a failure until a retry succeeds', async () => {
 
 it('runs one more sync for all the calls that are made during a sync', async () => {
   await Promise.all([scheduler.syncNow(), scheduler.syncNow(), scheduler.syncNow()]);
-  expect(synchronize).toHaveBeenCalledTimes(2);
+  expect(synchronizeRecords).toHaveBeenCalledTimes(2);
 });
 
 it('leaves no timer running once it is stopped', () => {

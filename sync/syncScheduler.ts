@@ -4,14 +4,14 @@ const EDIT_DELAY_MS = 800;
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 120_000;
 
-type Dependencies = { synchronize: () => Promise<void>; onPhaseChange: () => void };
+type Dependencies = { synchronizeRecords: () => Promise<void>; onPhaseChange: () => void };
 
 /** Exponential back-off with jitter, so that devices do not all retry at once after an outage. */
 const getRetryDelayMs = (failureCount: number): number =>
   Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS) * (0.5 + Math.random() / 2);
 
 /** Decides when to synchronize. Timers run only between start() and stop(). */
-export const createSyncScheduler = ({ synchronize, onPhaseChange }: Dependencies) => {
+export const createSyncScheduler = ({ synchronizeRecords, onPhaseChange }: Dependencies) => {
   let isStarted = false;
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -30,7 +30,7 @@ export const createSyncScheduler = ({ synchronize, onPhaseChange }: Dependencies
 
   const runSync = async () => {
     try {
-      await synchronize();
+      await synchronizeRecords();
       failureCount = 0;
     } catch {
       failureCount += 1;

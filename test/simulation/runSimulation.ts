@@ -12,7 +12,7 @@ const MAX_CLOCK_SKEW_MS = 48 * 60 * 60 * 1000;
 const KILL_PROBABILITY = 0.2;
 
 /** Sends what is left, discards the relations that the server refuses, and pulls the result. */
-const settleDevices = async (devices) => {
+const drainSyncQueues = async (devices) => {
   await syncDevices(...devices);
   for (const device of devices) {
     for (const { kind, id } of await device.readPendingRecords()) {
@@ -66,7 +66,7 @@ export const runSimulation = async (seed: number) => {
       random.pickItem(networkBehaviours)({ world, device, delayedRequests, runUserAction }, request);
   }
 
-  for (let stepsLeft = random.getInteger(10, 90); stepsLeft > 0; stepsLeft--) {
+  for (let remainingStepCount = random.getInteger(10, 90); remainingStepCount > 0; remainingStepCount--) {
     const device = random.pickItem(devices);
     await device.engine.repository.loadLatestEntry();
     await (random.getBoolean() ? runUserAction(device) : runKillable(device, device.syncNow));
@@ -77,7 +77,7 @@ export const runSimulation = async (seed: number) => {
   }
 
   for (const device of devices) device.sendRequest = world.handleRequest;
-  await settleDevices(devices);
+  await drainSyncQueues(devices);
 
   const serverRecords = await world.listServerRecords();
   for (const expectInvariant of INVARIANTS) await expectInvariant({ devices, history, serverRecords });

@@ -1,6 +1,6 @@
 import { createMemoryDatabase } from '@/dev/server/stores/memoryDatabase';
 import { createMemorySyncStore } from '@/dev/server/stores/syncStore';
-import { synchronize } from '@/server/src/sync/synchronize';
+import { handleSyncRequest } from '@/server/src/sync/handleSyncRequest';
 import { createStorageCoordinator } from '@/services/storage/coordinator';
 import { createSyncEngine } from '@/sync/createSyncEngine';
 
@@ -23,7 +23,9 @@ export const createSyncWorld = () => {
     },
 
     handleRequest: async (request, userId = DEFAULT_USER_ID) =>
-      cloneJson(await synchronize(world.store, { now: () => new Date(world.timeMs) }, userId, cloneJson(request))),
+      cloneJson(
+        await handleSyncRequest(world.store, { now: () => new Date(world.timeMs) }, userId, cloneJson(request))
+      ),
 
     listServerRecords: async (userId = DEFAULT_USER_ID) => (await world.store.exportUserData(userId)).records,
 

@@ -5,7 +5,7 @@ export type LessonActivity = { isCompleted: boolean; updatedAt: string };
 /** Keyed by lesson id. A lesson that the user has not started has no entry. */
 export type LessonActivities = ReadonlyMap<string, LessonActivity>;
 
-export type CourseProgress = {
+type CourseProgress = {
   completedCount: number;
   /** Null until the course is started. */
   lastActiveAt: string | null;

@@ -1,4 +1,4 @@
-export type HelpRegion = {
+type HelpRegion = {
   emergencyNumber: string;
   /** `name` is the operator's own and is not translated. */
   crisisLine?: { name: string; number: string };

@@ -23,7 +23,7 @@ export const createJournalEntryData = (now: Date, fields: Partial<JournalEntryDa
 export const listEntryTexts = (entry: JournalEntryData): string[] =>
   JOURNAL_TEXT_FIELDS.map((field) => entry[field]).filter((text) => text.trim() !== '');
 
-/** Any one part makes an entry. */
+/** True if `entry` has an emotion, a reaction pattern or any text. */
 export const hasEntryContent = (entry: JournalEntryData): boolean =>
   entry.emotions.length > 0 || entry.reactionPattern !== null || listEntryTexts(entry).length > 0;
 

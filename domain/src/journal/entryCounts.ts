@@ -5,7 +5,7 @@ import { getTopPatterns } from '../map/profileShape';
 import { type EmotionValence, getEmotionValence } from './emotions';
 import type { JournalEntry } from './entry';
 
-/** With fewer entries than this, a difference says more about chance than about the user. */
+/** The minimum sample size for a comparison. With fewer entries, a difference is mostly noise. */
 export const MIN_TREND_ENTRY_COUNT = 5;
 
 export type PatternCounts = Record<Pattern, number>;

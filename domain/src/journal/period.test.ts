@@ -5,10 +5,12 @@ import { getIntensityChange, PERIOD_DAY_COUNTS, selectPeriod, splitPeriod } from
 
 const DAILY_ENTRIES = Array.from({ length: 400 }, (_, daysAgo) => createEntry(String(daysAgo), { daysAgo }));
 
-test('30 days are today and the 29 days before, and the previous period adjoins them', () => {
-  const { entries, previousEntries } = selectPeriod(DAILY_ENTRIES, TODAY, 30);
-  expect(entries).toEqual(DAILY_ENTRIES.slice(0, 30));
-  expect(previousEntries).toEqual(DAILY_ENTRIES.slice(30, 60));
+test('30 days are today and the 29 days before', () => {
+  expect(selectPeriod(DAILY_ENTRIES, TODAY, 30).entries).toEqual(DAILY_ENTRIES.slice(0, 30));
+});
+
+test('the previous period ends the day before the current one starts', () => {
+  expect(selectPeriod(DAILY_ENTRIES, TODAY, 30).previousEntries).toEqual(DAILY_ENTRIES.slice(30, 60));
 });
 
 test.each([

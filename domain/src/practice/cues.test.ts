@@ -17,7 +17,7 @@ describe('findCurrentCue', () => {
     expect(findCurrentCue(cues, positionSec)?.phase).toBe(expectedPhase);
   });
 
-  it('keeps a cue for lingerSec after its end', () => {
+  it('keeps a cue for extensionSec after its end', () => {
     expect(findCurrentCue(cues, 24, 2)?.phase).toBe('out');
   });
 });

@@ -9,14 +9,14 @@ const FULLNESS_BEFORE_TOP_UP = 0.75;
 export const findStartedCueIndex = (cues: readonly TimeRange[], positionSec: number): number =>
   cues.findLastIndex((cue) => cue.startSec <= positionSec);
 
-/** Returns the cue at `positionSec`. A cue stays current for `lingerSec` after its end, unless the next one starts. */
+/** Returns the cue at `positionSec`. A cue stays current for `extensionSec` after its end, unless the next one starts. */
 export const findCurrentCue = <Cue extends TimeRange>(
   cues: readonly Cue[],
   positionSec: number,
-  lingerSec = 0
+  extensionSec = 0
 ): Cue | undefined => {
   const cue = cues[findStartedCueIndex(cues, positionSec)];
-  return cue && positionSec < cue.endSec + lingerSec ? cue : undefined;
+  return cue && positionSec < cue.endSec + extensionSec ? cue : undefined;
 };
 
 const getEndFullness = (cues: readonly BreathCue[], cueIndex: number): number => {

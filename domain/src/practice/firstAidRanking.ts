@@ -5,7 +5,7 @@ const MAX_ITEMS_PER_NEED = 5;
 const RATING_VALUES: Record<CompletionRating, number> = { better: 1, same: 0, worse: -1 };
 const OTHER_NEED_WEIGHT = 0.5;
 
-export type RankedItem = { item: ContentItem; hasHelped: boolean };
+type RankedItem = { item: ContentItem; hasHelped: boolean };
 
 type RankingOptions = {
   need: FirstAidNeed;
@@ -15,7 +15,7 @@ type RankingOptions = {
 };
 
 /** The mean rating with one neutral rating added, so that three good ratings outrank a single one. */
-const getHelpScore = (item: ContentItem, { need, completions }: RankingOptions): number => {
+const getRatingScore = (item: ContentItem, { need, completions }: RankingOptions): number => {
   let weightedSum = 0;
   let totalWeight = 1;
   for (const { contentItemId, rating, firstAidNeed } of completions) {
@@ -31,7 +31,7 @@ const getHelpScore = (item: ContentItem, { need, completions }: RankingOptions):
 export const rankFirstAidItems = (items: readonly ContentItem[], options: RankingOptions): RankedItem[] =>
   items
     .filter((item) => item.firstAidNeeds.includes(options.need))
-    .map((item) => ({ item, score: getHelpScore(item, options), storedRank: Number(options.isStored(item)) }))
+    .map((item) => ({ item, score: getRatingScore(item, options), storedRank: Number(options.isStored(item)) }))
     .sort((first, second) => {
       const storedOrder = second.storedRank - first.storedRank;
       const scoreOrder = second.score - first.score;

@@ -1,7 +1,7 @@
 import { type ContentItem, PLAYABLE_TYPES, type PlayableType } from '../content';
 import { createSearchMatcher, normalizeSearchText } from '../text';
 
-export type LibraryIndex = readonly { item: ContentItem; searchText: string }[];
+type LibraryIndex = readonly { item: ContentItem; searchText: string }[];
 export type LibraryFilter = { query: string; type: PlayableType | null };
 
 const PUNCTUATION = /[-–—.,:;¿?¡!]/g;

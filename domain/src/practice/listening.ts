@@ -4,21 +4,21 @@ const COMPLETION_FRACTION = 0.9;
 /** Position events and the wall clock are sampled separately, so they drift slightly. */
 const CLOCK_TOLERANCE_SEC = 1;
 
-export type PositionSample = { positionSec: number; timeMs: number };
+type PositionSample = { positionSec: number; timeMs: number };
 
 /** What was really played of one item since it was started. */
-export type Listening = { playedRanges: readonly TimeRange[]; lastSample: PositionSample | null };
+type Listening = { playedRanges: readonly TimeRange[]; lastSample: PositionSample | null };
 
 export const NEW_LISTENING: Listening = { playedRanges: [], lastSample: null };
 
 const mergeRange = (ranges: readonly TimeRange[], added: TimeRange): TimeRange[] => {
-  const isTouching = (range: TimeRange) => range.startSec <= added.endSec && added.startSec <= range.endSec;
-  const touchingRanges = [added, ...ranges.filter(isTouching)];
+  const isOverlapping = (range: TimeRange) => range.startSec <= added.endSec && added.startSec <= range.endSec;
+  const overlappingRanges = [added, ...ranges.filter(isOverlapping)];
   const merged = {
-    startSec: Math.min(...touchingRanges.map((range) => range.startSec)),
-    endSec: Math.max(...touchingRanges.map((range) => range.endSec))
+    startSec: Math.min(...overlappingRanges.map((range) => range.startSec)),
+    endSec: Math.max(...overlappingRanges.map((range) => range.endSec))
   };
-  return [...ranges.filter((range) => !isTouching(range)), merged];
+  return [...ranges.filter((range) => !isOverlapping(range)), merged];
 };
 
 /** Counts the range since the last sample, unless the position moved backwards or faster than the clock (a seek). */

@@ -1,6 +1,6 @@
 import type { CompassStore } from './store';
 
-/** The user's own part of the compass, for their data copy. It does not identify the partner. */
+/** The user's own part of the compass, for their data export. It does not identify the partner. */
 export const exportCompassData = async (store: CompassStore, userId: string) => {
   const link = await store.findLink(userId);
   return {

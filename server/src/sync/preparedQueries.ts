@@ -22,7 +22,7 @@ const isUserCounter = eq(syncCounters.userId, placeholder('userId'));
 const isUserRecord = eq(records.userId, placeholder('userId'));
 const isRequestedRecord = and(isUserRecord, eq(records.kind, placeholder('kind')), eq(records.id, placeholder('id')));
 
-/** Raises the counter and writes the record in one statement, so the user's lock is held for no round trip. */
+/** Increments the counter and writes the record in one statement, so the user's lock is held for no round trip. */
 const prepareReplaceRecord = (database: Database) => {
   const expectedSequence = placeholder('expectedSequence');
   const storedSequence = database.select({ sequence: records.sequence }).from(records).where(isRequestedRecord);

@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import type { App } from '../http/app';
 import { createEnumSchema, createNullableSchema, dateTimeSchema } from '../http/schemas';
 
-import { synchronize } from './synchronize';
+import { handleSyncRequest } from './handleSyncRequest';
 
 const describeField = (description: string) => Type.Optional(Type.Unknown({ description }));
 
@@ -54,6 +54,6 @@ const syncSchema = {
 
 export const registerSyncRoutes = (app: App, { stores, clock }: ServerContext): void => {
   app.post('/sync', { schema: syncSchema }, ({ body, session }) =>
-    synchronize(stores.sync, clock, session.user.id, body)
+    handleSyncRequest(stores.sync, clock, session.user.id, body)
   );
 };

@@ -3,7 +3,7 @@ import { bigint, boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle
 import { sealedColumn } from '../database/columns';
 import { userIdColumn } from '../users/schema';
 
-/** Every write locks and raises its user's row, so one user's sequence numbers become visible in order. */
+/** Every write locks and increments its user's row, so one user's sequence numbers become visible in order. */
 export const syncCounters = pgTable('sync_counters', {
   userId: userIdColumn().primaryKey(),
   epoch: uuid('epoch').notNull().defaultRandom(),

@@ -10,7 +10,7 @@ import { records, syncCounters } from './schema';
 import type { RecordSelection, SyncCounter, SyncStore } from './store';
 
 /** Creates or locks the user's counter and adds `increment` to it. */
-const raiseCounter = async (executor: Database | Transaction, userId: string, increment: number) => {
+const incrementCounter = async (executor: Database | Transaction, userId: string, increment: number) => {
   const [counter] = await executor
     .insert(syncCounters)
     .values({ userId, sequence: increment })
@@ -57,7 +57,7 @@ export const createSqlSyncStore = (database: Database, sealer: Sealer): SyncStor
     rows.flatMap(({ sealedRecord }) => (sealedRecord ? sealer.unseal<ServerRecord>(sealedRecord, userId) : []));
 
   return {
-    getCounter: async (userId) => (await findCounterRow(userId))?.counter ?? raiseCounter(database, userId, 0),
+    getCounter: async (userId) => (await findCounterRow(userId))?.counter ?? incrementCounter(database, userId, 0),
 
     findRecord: async (userId, { kind, id }) => {
       const [row] = await queries.findRecord.execute({ userId, kind, id });
@@ -71,7 +71,7 @@ export const createSqlSyncStore = (database: Database, sealer: Sealer): SyncStor
 
     updateRecords: (userId, selection, computeOutcome) =>
       runTransaction(database, async (transaction) => {
-        const counter = await raiseCounter(transaction, userId, 0);
+        const counter = await incrementCounter(transaction, userId, 0);
         const outcome = computeOutcome(unsealRows(userId, await selectSealedRecords(transaction, userId, selection)));
         const rows = outcome.writtenRecords.map((record, index) => ({
           ...toRow(userId, record),
@@ -79,7 +79,7 @@ export const createSqlSyncStore = (database: Database, sealer: Sealer): SyncStor
         }));
         if (rows.length === 0) return { ...outcome, counter };
         await transaction.insert(records).values(rows).onConflictDoUpdate(recordUpsert);
-        return { ...outcome, counter: await raiseCounter(transaction, userId, rows.length) };
+        return { ...outcome, counter: await incrementCounter(transaction, userId, rows.length) };
       }),
 
     listRecords: async (userId, range) => {

@@ -24,5 +24,5 @@ export type UserStore = {
   delete: (id: string) => Promise<void>;
 };
 
-/** A store whose rows belong in the user's data copy. The returned keys become top-level keys of that copy. */
+/** A store whose rows belong in the user's data export. The returned keys become top-level keys of the export. */
 export type UserDataSource = { exportUserData: (userId: string) => Promise<Record<string, unknown>> };

@@ -3,7 +3,7 @@ import { type GenogramEdit, isEmptyEdit } from './edit';
 export type HistoryDirection = 'undo' | 'redo';
 
 /** Two stacks. The last edit of each is the next one to apply in that direction. */
-export type EditHistory = Record<HistoryDirection, GenogramEdit[]>;
+type EditHistory = Record<HistoryDirection, GenogramEdit[]>;
 
 const MAX_HISTORY_LENGTH = 100;
 

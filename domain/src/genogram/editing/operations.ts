@@ -15,10 +15,10 @@ export type NewRelative = {
   links: { person: GenogramPerson; choice: RelationChoice }[];
 };
 
-const clearOtherSelves = ({ people }: Genogram, selfId: string): PersonPatch[] =>
+const clearOtherSelfFlags = ({ people }: Genogram, selfId: string): PersonPatch[] =>
   people.filter(({ id, isSelf }) => isSelf && id !== selfId).map(({ id }) => ({ id, fields: { isSelf: false } }));
 
-const placeNewPerson = (genogram: Genogram, relative?: NewRelative): Point => {
+const getNewPersonPosition = (genogram: Genogram, relative?: NewRelative): Point => {
   if (!relative) return findFreePosition(genogram, { x: 0, y: 0 });
   const { anchor, choice, links } = relative;
   const anchors = choice.role === 'child' ? [anchor, ...links.map(({ person }) => person)] : [anchor];
@@ -38,10 +38,10 @@ export const createAddPersonEdit = (
   const relations = relative ? listNewRelations(id, relative) : [];
   return preserveTidyLayout(genogram, {
     writes: [
-      { kind: 'genogramPerson', id, data: { ...details, ...placeNewPerson(genogram, relative) } },
+      { kind: 'genogramPerson', id, data: { ...details, ...getNewPersonPosition(genogram, relative) } },
       ...relations.map((data) => ({ kind: 'genogramRelation' as const, id: createRelationId(), data }))
     ],
-    patches: details.isSelf ? clearOtherSelves(genogram, id) : []
+    patches: details.isSelf ? clearOtherSelfFlags(genogram, id) : []
   });
 };
 
@@ -58,7 +58,7 @@ export const createUpdatePersonEdit = (
     writes: [],
     patches: [
       { id: original.id, fields: Object.fromEntries(changedEntries), baseData: original },
-      ...(details.isSelf ? clearOtherSelves(genogram, original.id) : [])
+      ...(details.isSelf ? clearOtherSelfFlags(genogram, original.id) : [])
     ]
   });
 };

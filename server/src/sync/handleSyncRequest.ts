@@ -17,8 +17,8 @@ import type { SyncStore } from './store';
 
 type UnvalidatedRequest = { cursor?: string | null; changes?: { kind: string; id: string }[] };
 
-/** Handles one sync request. An invalid change is refused on its own and does not affect the others. */
-export const synchronize = async (
+/** An invalid change is refused on its own and does not affect the others. */
+export const handleSyncRequest = async (
   store: SyncStore,
   clock: Clock,
   userId: string,
