@@ -17,7 +17,7 @@ describeApi(
 
     const deleteAccount = () => server.request('DELETE', '/me', { token: account.token });
 
-    test('the data copy holds the profile, maps and records', async () => {
+    test('the data export holds the profile, maps and records', async () => {
       expect(await fetchUserData(server, account.token)).toMatchObject({
         user: account.user,
         appleUserIds: [expect.any(String)],
@@ -30,10 +30,10 @@ describeApi(
       });
     });
 
-    test('the data copy holds no credential', async () => {
-      const copy = JSON.stringify(await fetchUserData(server, account.token));
+    test('the data export holds no credential', async () => {
+      const exportText = JSON.stringify(await fetchUserData(server, account.token));
       const secrets = ['$argon2', account.token, ...server.appleIssuer.activeRefreshTokens.keys()];
-      expect(secrets.filter((secret) => copy.includes(secret))).toEqual([]);
+      expect(secrets.filter((secret) => exportText.includes(secret))).toEqual([]);
     });
 
     test('after a deletion, the same address starts empty', async () => {

@@ -112,7 +112,7 @@ describeApi('compass', (server) => {
       );
     });
 
-    test('adds nothing about the partner to the data copy', async () => {
+    test('adds nothing about the partner to the data export', async () => {
       const { body } = await server.request('GET', '/me/export', { token: invitee.token });
       expect(body.relationshipLink).toEqual({ status: 'active', createdAt: expect.any(String) });
     });

@@ -151,11 +151,15 @@ describeApi(
         expect((await sendRequest('GET', url.replace(original, replacement))).status).toBe(expectedStatus);
       });
 
-      test('a cover URL is cacheable and does not expire', async () => {
+      test('a cover is cacheable for a week', async () => {
+        const { headers } = await sendRequest('GET', (await findItem('premium')).coverUrl);
+        expect(headers.get('cache-control')).toBe('public, max-age=604800');
+      });
+
+      test('a cover URL does not expire', async () => {
         const { coverUrl } = await findItem('premium');
         server.clock.advance(1000 * DAY_MS);
-        const { status, headers } = await sendRequest('GET', coverUrl);
-        expect([status, headers.get('cache-control')]).toEqual([200, 'public, max-age=604800']);
+        expect((await sendRequest('GET', coverUrl)).status).toBe(200);
       });
 
       test('without publicUrl, URLs use the host that the client called', async () => {

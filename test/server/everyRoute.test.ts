@@ -9,8 +9,8 @@ import { setUpFixtureContent } from './support/fixtureContent';
 import { createPopulatedAccount, fetchUserData, PRIVATE_NAME, PRIVATE_TEXT } from './support/populateAccount';
 import { answerQuestions } from './support/questionnaire';
 import {
-  createHostileInputArbitrary,
   createInputArbitrary,
+  createMalformedInputArbitrary,
   FUZZ_MARKER,
   listOperations,
   sendInput
@@ -179,7 +179,7 @@ describe('every route', () => {
     beforeAll(async () => {
       for (const operation of listOperations(server)) {
         const runCount = operation.parameters || operation.requestBody ? FUZZ_RUN_COUNT : 3;
-        for (const input of sampleInputs(createHostileInputArbitrary(operation, SAMPLES), runCount)) {
+        for (const input of sampleInputs(createMalformedInputArbitrary(operation, SAMPLES), runCount)) {
           // A new day and a new account keep rate limits and earlier requests from masking a failure.
           server.clock.advance(DAY_MS);
           const { token } = await server.createAccount();

@@ -17,6 +17,7 @@ describeApi(
     const submitAttempt = (attemptId, answers = FIGHT_ANSWERS) =>
       server.request('POST', '/maps', { token, body: { attemptId, answers } });
     const listMaps = async () => (await server.request('GET', '/maps', { token })).body.maps;
+    const pullRecords = async () => (await server.request('POST', '/sync', { token, body: {} })).body.changes;
 
     test('lists the questions in order', async () => {
       expect((await server.request('GET', '/questions', { token })).body.questions).toEqual(QUESTIONS);
@@ -53,11 +54,14 @@ describeApi(
       expect((await submitAttempt('attempt-1', answerQuestions({ fawn: 5 }))).body).toEqual(map);
     });
 
-    test('marks the synced attempt as submitted, without answers to unknown questions', async () => {
+    test('marks the synced attempt as submitted', async () => {
+      await submitAttempt('attempt-1');
+      expect(await pullRecords()).toMatchObject([{ id: 'attempt-1', data: { status: 'submitted' } }]);
+    });
+
+    test('stores no answer to an unknown question', async () => {
       await submitAttempt('attempt-1', { ...FIGHT_ANSWERS, unknown: 'text' });
-      const { body } = await server.request('POST', '/sync', { token, body: { cursor: null, changes: [] } });
-      expect(body.changes).toMatchObject([{ id: 'attempt-1', data: { status: 'submitted' } }]);
-      expect(body.changes[0].data.answers).toEqual(FIGHT_ANSWERS);
+      expect((await pullRecords())[0].data.answers).toEqual(FIGHT_ANSWERS);
     });
 
     test('a retake after 10 days is locked until day 30', async () => {

@@ -108,10 +108,12 @@ afterAll(async () => {
 });
 
 describe('startup', () => {
-  test('two instances that start together on an empty database load the catalogue once, and no account', async () => {
-    const statement =
-      'select (select count(*) from content.questions) as questions, (select count(*) from users) as users';
-    expect(await queryDatabase(database.url, statement)).toEqual([{ questions: '30', users: '0' }]);
+  test('two instances that start together on an empty database load the catalogue once', async () => {
+    expect(await queryDatabase(database.url, 'select from content.questions')).toHaveLength(30);
+  });
+
+  test('no account is created', async () => {
+    expect(await queryDatabase(database.url, 'select from users')).toEqual([]);
   });
 
   test('a missing setting is named', async () => {
@@ -129,18 +131,19 @@ describe('startup', () => {
 test('serves the media, timeline and cover of every shipped item', async () => {
   const { token, user } = await registerAccount();
   await queryDatabase(database.url, "update users set premium_expires_at = now() + '1 day' where id = $1", [user.id]);
-  const send = (method, url) => instances[0].request(method, url.replace(RELEASE_PUBLIC_URL, ''), { token });
+  const sendAsSubscriber = (method, url) =>
+    instances[0].request(method, url.replace(RELEASE_PUBLIC_URL, ''), { token });
   const shippedItems = await readCatalogueDirectory(path.join(CONTENT_DIRECTORY, 'rendered'));
-  const listedItems = (await send('GET', '/content')).body.items.filter(({ mediaKey }) => mediaKey);
+  const listedItems = (await sendAsSubscriber('GET', '/content')).body.items.filter(({ mediaKey }) => mediaKey);
 
   const urls = listedItems.map(({ coverUrl }) => coverUrl);
   for (const { id, translations } of shippedItems) {
     urls.push(`/content/${id}/timeline?locale=es`);
     for (const mediaKey of new Set([translations.en.mediaKey, translations.es.mediaKey])) {
-      urls.push((await send('GET', `/media/${mediaKey}`)).body.url);
+      urls.push((await sendAsSubscriber('GET', `/media/${mediaKey}`)).body.url);
     }
   }
-  const responses = await Promise.all(urls.map((url) => send('HEAD', url)));
+  const responses = await Promise.all(urls.map((url) => sendAsSubscriber('HEAD', url)));
 
   expect(listedItems).toHaveLength(shippedItems.filter(({ isLessonVideo }) => !isLessonVideo).length);
   expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([200]));

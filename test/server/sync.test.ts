@@ -129,16 +129,26 @@ const defineSyncTests = (server) => {
       expect((await client.pullAll()).records.map(({ id }) => id)).toEqual(expectedIds);
     });
 
-    it('limits a page to about 1 MB, and delivers a record that changes between pages', async () => {
-      for (const firstIndex of [0, 100])
-        await client.sendChanges(createEntryChanges(100, firstIndex, '😀'.repeat(2000)));
-      const firstPage = await client.sendChanges([]);
-      await client.sendChanges([createEntryChange('entry-0', 'Edited', { baseUpdatedAt: createStamp(0) })]);
-      const { records } = await client.pullAll(firstPage.cursor);
+    describe('of 200 large entries', () => {
+      let firstPage;
 
-      expect(Buffer.byteLength(JSON.stringify(firstPage))).toBeLessThan(1_100_000);
-      expect([...firstPage.changes, ...records]).toHaveLength(200);
-      expect(records.at(-1).data.situation).toBe('Edited');
+      beforeEach(async () => {
+        const situation = '😀'.repeat(2000);
+        for (const firstIndex of [0, 100]) await client.sendChanges(createEntryChanges(100, firstIndex, situation));
+        firstPage = await client.sendChanges([]);
+      });
+
+      it('limits a page to about 1 MB', () => {
+        expect(Buffer.byteLength(JSON.stringify(firstPage))).toBeLessThan(1_100_000);
+      });
+
+      it('delivers a record that changes between pages', async () => {
+        await client.sendChanges([createEntryChange('entry-0', 'Edited', { baseUpdatedAt: createStamp(0) })]);
+        const { records } = await client.pullAll(firstPage.cursor);
+
+        expect([...firstPage.changes, ...records]).toHaveLength(200);
+        expect(records.at(-1).data.situation).toBe('Edited');
+      });
     });
 
     it('skips no record while other requests commit', async () => {

@@ -55,7 +55,9 @@ export const createRandomFamily = ({ seed, personCount, minRelationCount = 0 }) 
   while (people.length < personCount) {
     const { id } = pickItem(people);
     const ownRelations = relations.filter(({ fromId, toId }) => fromId === id || toId === id);
-    const parentIds = ownRelations.filter(({ kind, toId }) => kind === 'parent' && toId === id).map((r) => r.fromId);
+    const parentIds = ownRelations
+      .filter(({ kind, toId }) => kind === 'parent' && toId === id)
+      .map(({ fromId }) => fromId);
     const couple = pickItem(ownRelations.filter(({ kind }) => kind === 'partner'));
     const hasSiblingRelation = ownRelations.some(({ kind }) => kind === 'sibling');
     const role = pickItem(['parents', 'partner', 'child', 'child', 'sibling']);

@@ -35,7 +35,7 @@ export const createPopulatedAccount = async (server: TestServer) => {
   return account;
 };
 
-/** The user's data copy without its timestamp, so that two copies compare equal. */
+/** The user's data export without its timestamp, so that two exports compare equal. */
 export const fetchUserData = async (server: Pick<TestServer, 'request'>, token: string) => {
   const { status, body } = await server.request('GET', '/me/export', { token });
   if (status !== 200) throw new Error(`GET /me/export returned status ${status}.`);

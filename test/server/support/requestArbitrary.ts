@@ -14,7 +14,7 @@ const DEEP_VALUES = {
   DEEP_OBJECT: `${'{"a":'.repeat(NESTING_DEPTH)}1${'}'.repeat(NESTING_DEPTH)}`
 };
 
-const HOSTILE_STRINGS = [
+const MALFORMED_STRINGS = [
   '',
   ' ',
   `${FUZZ_MARKER}\u0000`,
@@ -41,7 +41,7 @@ const WRONG_TYPES = [
   { toString: 1 },
   ...Object.keys(DEEP_VALUES)
 ];
-const hostileValueArbitrary = fc.constantFrom(...HOSTILE_STRINGS, ...WRONG_TYPES);
+const malformedValueArbitrary = fc.constantFrom(...MALFORMED_STRINGS, ...WRONG_TYPES);
 
 /** Lists every operation of the server's OpenAPI document. */
 export const listOperations = ({ app }: TestServer) =>
@@ -85,10 +85,10 @@ const listProperties = (parent) =>
     ...(value && typeof value === 'object' ? listProperties(value) : [])
   ]);
 
-/** Generates a valid input with one value, at any depth, replaced by a hostile one. */
-export const createHostileInputArbitrary = (operation, samples: SampleValues) =>
+/** Generates a valid input with one value, at any depth, replaced by a malformed one. */
+export const createMalformedInputArbitrary = (operation, samples: SampleValues) =>
   fc
-    .tuple(createInputArbitrary(operation, samples), fc.noBias(fc.nat()), hostileValueArbitrary)
+    .tuple(createInputArbitrary(operation, samples), fc.noBias(fc.nat()), malformedValueArbitrary)
     .map(([validInput, index, value]) => {
       const input = structuredClone(validInput);
       const properties = listProperties(input).filter(({ key }) => key !== 'parameters');
