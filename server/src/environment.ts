@@ -1,3 +1,5 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
+
 import { StartupError } from './StartupError';
 
 export type Environment = Record<string, string | undefined>;
@@ -27,3 +29,11 @@ export const parseSetting = <Value>(name: string, expectation: string, parse: ()
     throw new StartupError(`${name} must be ${expectation}.`);
   }
 };
+
+/** Accepts `\n` in place of line breaks, as in a one-line environment variable. */
+export const parsePrivateKey = (name: string, pem: string, keyType: 'ec' | 'rsa'): KeyObject =>
+  parseSetting(name, `an ${keyType.toUpperCase()} private key in PEM format`, () => {
+    const key = createPrivateKey(pem.replaceAll('\\n', '\n'));
+    if (key.asymmetricKeyType !== keyType) throw new Error(`Key type is ${key.asymmetricKeyType}, not ${keyType}.`);
+    return key;
+  });

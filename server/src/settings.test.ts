@@ -56,3 +56,8 @@ test('reads an Apple key with escaped line breaks', () => {
   const { apple } = readSettings({ ...APPLE_IDS, APPLE_PRIVATE_KEY: singleLinePem });
   expect(apple.privateKey.equals(privateKey)).toBe(true);
 });
+
+test('refuses an Apple key that cannot sign ES256', () => {
+  const pem = generateKeyPairSync('ed25519').privateKey.export({ type: 'pkcs8', format: 'pem' });
+  expect(() => readSettings({ ...APPLE_IDS, APPLE_PRIVATE_KEY: pem })).toThrow('APPLE_PRIVATE_KEY must be an EC');
+});

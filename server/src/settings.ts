@@ -1,5 +1,4 @@
 import assert from 'node:assert';
-import { createPrivateKey } from 'node:crypto';
 import { statSync } from 'node:fs';
 import path from 'node:path';
 import ipaddr from 'ipaddr.js';
@@ -7,7 +6,7 @@ import ipaddr from 'ipaddr.js';
 import type { AppleSettings } from './apple/httpClient';
 import { type DataKeys, KEY_BYTES } from './crypto/keys';
 import type { ServerSettings } from './context';
-import { type Environment, parseSetting, readRequiredSettings, readSettingGroup } from './environment';
+import { type Environment, parsePrivateKey, parseSetting, readRequiredSettings, readSettingGroup } from './environment';
 import { MEDIA_DIRECTORY } from './paths';
 
 type DatabaseSettings = { databaseUrl: string; dataKeys: DataKeys };
@@ -81,9 +80,7 @@ const readAppleSettings = (environment: Environment): AppleSettings | undefined 
     clientId: values.APPLE_CLIENT_ID,
     teamId: values.APPLE_TEAM_ID,
     keyId: values.APPLE_KEY_ID,
-    privateKey: parseSetting('APPLE_PRIVATE_KEY', 'the PEM text of a .p8 key', () =>
-      createPrivateKey(values.APPLE_PRIVATE_KEY.replaceAll('\\n', '\n'))
-    )
+    privateKey: parsePrivateKey('APPLE_PRIVATE_KEY', values.APPLE_PRIVATE_KEY, 'ec')
   };
 };
 

@@ -1,6 +1,8 @@
 import type { KeyObject } from 'node:crypto';
 import { createRemoteJWKSet, jwtVerify, SignJWT } from 'jose';
 
+import { assertSuccess, sendOutboundRequest } from '../http/outboundRequest';
+
 import type { AppleClient } from './client';
 
 export type AppleSettings = {
@@ -34,17 +36,10 @@ export const createAppleClient = ({ issuerUrl, clientId, teamId, keyId, privateK
       .setIssuedAt()
       .setExpirationTime('5m')
       .sign(privateKey);
-    const response = await fetch(`${issuerUrl}${path}`, {
-      method: 'POST',
-      body: new URLSearchParams({ client_id: clientId, client_secret: clientSecret, ...fields }),
-      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS)
-    });
-    const body = await response.text();
-    if (!response.ok) {
-      // Logs keep an error's code and drop its message.
-      throw Object.assign(new Error(`POST ${path} returned ${response.status}.`), { code: `HTTP_${response.status}` });
-    }
-    return body;
+    const body = new URLSearchParams({ client_id: clientId, client_secret: clientSecret, ...fields });
+    const response = await sendOutboundRequest(`${issuerUrl}${path}`, { method: 'POST', body }, REQUEST_TIMEOUT_MS);
+    assertSuccess(response);
+    return response.body;
   };
 
   return {

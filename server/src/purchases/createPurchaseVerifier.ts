@@ -1,19 +1,9 @@
-import { createPrivateKey } from 'node:crypto';
-
 import { systemClock } from '../clock';
-import { type Environment, parseSetting, readSettingGroup } from '../environment';
+import { type Environment, parsePrivateKey, readSettingGroup } from '../environment';
 
 import { type AppStoreSettings, createAppStoreVerifier } from './verifiers/appStoreVerifier';
 import { createGooglePlayVerifier, type GooglePlaySettings } from './verifiers/googlePlayVerifier';
 import type { PurchaseVerifier, StoreVerifier } from './verifier';
-
-/** Accepts `\n` in place of line breaks, as in a one-line environment variable. */
-const parsePrivateKey = (name: string, pem: string, keyType: 'ec' | 'rsa') =>
-  parseSetting(name, `an ${keyType.toUpperCase()} private key in PEM format`, () => {
-    const key = createPrivateKey(pem.replaceAll('\\n', '\n'));
-    if (key.asymmetricKeyType !== keyType) throw new Error(`Key type is ${key.asymmetricKeyType}, not ${keyType}.`);
-    return key;
-  });
 
 const readAppStoreSettings = (environment: Environment): AppStoreSettings | undefined => {
   const values = readSettingGroup(environment, [

@@ -1,3 +1,5 @@
+export const STORE_TIMEOUT_MS = 8000;
+
 /** The present state of a premium subscription, as its app store reports it. */
 export type VerifiedSubscription = {
   /** Identifies the subscription across renewals, and is valid input to `fetchSubscription`. */

@@ -4,9 +4,8 @@ import { array, type InferType, number, object, string } from 'yup';
 import { isPremiumProductId } from '@leeward/domain';
 
 import type { Clock } from '../../clock';
-import type { StoreVerifier, VerifiedSubscription } from '../verifier';
-
-import { assertSuccess, sendStoreRequest, STORE_TIMEOUT_MS, type StoreResponse } from './storeRequests';
+import { assertSuccess, type OutboundResponse, sendOutboundRequest } from '../../http/outboundRequest';
+import { STORE_TIMEOUT_MS, type StoreVerifier, type VerifiedSubscription } from '../verifier';
 
 export type AppStoreSettings = { issuerId: string; keyId: string; privateKey: KeyObject; bundleId: string };
 
@@ -69,7 +68,7 @@ const toSubscription = (
 };
 
 // Other error codes with these statuses are retryable or mean that the app is misconfigured.
-const isUnknownTransaction = ({ status, body }: StoreResponse) =>
+const isUnknownTransaction = ({ status, body }: OutboundResponse) =>
   [400, 404].includes(status) &&
   [ERROR_INVALID_TRANSACTION_ID, ERROR_TRANSACTION_ID_NOT_FOUND].includes(JSON.parse(body).errorCode);
 
@@ -89,15 +88,15 @@ export const createAppStoreVerifier = (
       .sign(settings.privateKey);
   };
 
-  const requestStatuses = async (transactionId: string): Promise<StoreResponse> => {
+  const requestStatuses = async (transactionId: string): Promise<OutboundResponse> => {
     const path = `/inApps/v1/subscriptions/${encodeURIComponent(transactionId)}`;
     const init = { headers: { authorization: `Bearer ${await signApiToken()}` } };
 
     // App Review buys in the sandbox, and production responds with 401 until the app's first release.
-    const productionResponse = await sendStoreRequest(api.productionUrl + path, init, api.timeoutMs);
+    const productionResponse = await sendOutboundRequest(api.productionUrl + path, init, api.timeoutMs);
     if (productionResponse.status !== 401 && !isUnknownTransaction(productionResponse)) return productionResponse;
 
-    const sandboxResponse = await sendStoreRequest(api.sandboxUrl + path, init, api.timeoutMs);
+    const sandboxResponse = await sendOutboundRequest(api.sandboxUrl + path, init, api.timeoutMs);
     return isUnknownTransaction(sandboxResponse) ? productionResponse : sandboxResponse;
   };
 

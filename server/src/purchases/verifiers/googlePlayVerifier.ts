@@ -4,9 +4,8 @@ import { array, boolean, date, type InferType, number, object, string } from 'yu
 import { isPremiumProductId } from '@leeward/domain';
 
 import { addMilliseconds, type Clock, MINUTE_MS } from '../../clock';
-import type { StoreVerifier } from '../verifier';
-
-import { assertSuccess, sendStoreRequest, STORE_TIMEOUT_MS } from './storeRequests';
+import { assertSuccess, sendOutboundRequest } from '../../http/outboundRequest';
+import { STORE_TIMEOUT_MS, type StoreVerifier } from '../verifier';
 
 export type GooglePlaySettings = { packageName: string; clientEmail: string; privateKey: KeyObject };
 
@@ -71,7 +70,7 @@ export const createGooglePlayVerifier = (
       .sign(settings.privateKey);
     const body = new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion });
 
-    const response = await sendStoreRequest(api.tokenUrl, { method: 'POST', body }, api.timeoutMs);
+    const response = await sendOutboundRequest(api.tokenUrl, { method: 'POST', body }, api.timeoutMs);
     assertSuccess(response);
     const grant = accessTokenSchema.validateSync(JSON.parse(response.body));
     return { value: grant.access_token, renewsAt: addMilliseconds(now, grant.expires_in * 1000 - MINUTE_MS) };
@@ -80,7 +79,7 @@ export const createGooglePlayVerifier = (
   const sendRequest = async (method: 'GET' | 'POST', path: string) => {
     if (!accessToken || accessToken.renewsAt <= clock.now()) accessToken = await fetchAccessToken();
     const headers = { authorization: `Bearer ${accessToken.value}` };
-    const response = await sendStoreRequest(purchasesUrl + path, { method, headers }, api.timeoutMs);
+    const response = await sendOutboundRequest(purchasesUrl + path, { method, headers }, api.timeoutMs);
     if (response.status === 401) accessToken = null;
     return response;
   };
