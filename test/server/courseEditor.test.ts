@@ -1,22 +1,15 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { runWithClient } from '../../dev/server/postgres';
 import { MINUTE_MS } from '../../server/src/clock';
 import { loadCatalogue } from '../../server/src/loadCatalogue';
 import { CONTENT_DIRECTORY } from '../../server/src/paths';
 
 import { setUpTestServer } from './support/describeApi';
+import { createEditorConsole, getSqlExample } from './support/editorConsole';
 import { purchasePremium } from './support/purchasePremium';
-
-const GUIDE = readFileSync(path.join(__dirname, '../../docs/content.md'), 'utf8');
-const [, ADD_COURSE_SQL] = /## Add a course\n.*?```sql\n(.*?)```/s.exec(GUIDE);
 
 const server = setUpTestServer();
 let token;
 
-const runAsEditor = (statement) =>
-  runWithClient(server.databaseUrl, (client) => client.query(`set role leeward_editor; ${statement}`));
+const runAsEditor = createEditorConsole(server);
 const sendGet = (url) => server.request('GET', url, { token });
 const findCourse = async (id) => (await sendGet('/courses')).body.courses.find((course) => course.id === id);
 
@@ -26,7 +19,7 @@ beforeAll(async () => {
 
 describe('the course that docs/content.md adds', () => {
   beforeEach(async () => {
-    await runAsEditor(ADD_COURSE_SQL);
+    await runAsEditor(getSqlExample('Add a course'));
     // The database stamps published_at with its own clock, which can be slightly ahead.
     server.clock.advance(MINUTE_MS);
   });

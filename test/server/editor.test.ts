@@ -1,25 +1,20 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { runWithClient } from '../../dev/server/postgres';
 import { DAY_MS, MINUTE_MS } from '../../server/src/clock';
 import { loadCatalogue } from '../../server/src/loadCatalogue';
 
 import { setUpTestServer } from './support/describeApi';
+import { createEditorConsole, getSqlExample, listSqlExamples } from './support/editorConsole';
 import { createRenderedItem, MEDIA_BYTES, setUpFixtureContent } from './support/fixtureContent';
 import { sendRequest } from './support/sendRequest';
 import { queryDatabase } from './support/testDatabase';
-
-const GUIDE = readFileSync(path.join(__dirname, '../../docs/content.md'), 'utf8');
-const listSqlExamples = (markdown) => [...markdown.matchAll(/```sql\n(.*?)```/gs)].map((match) => match[1]);
-const getSqlExample = (heading) => listSqlExamples(GUIDE.split(`## ${heading}\n`)[1])[0];
 
 const { contentDirectory, mediaDirectory } = setUpFixtureContent();
 const server = setUpTestServer({ contentDirectory, mediaDirectory });
 let token;
 
-const runAsEditor = (statement) =>
-  runWithClient(server.databaseUrl, (client) => client.query(`set role leeward_editor; ${statement}`));
+const runAsEditor = createEditorConsole(server);
 const updateNewItem = (assignment) => runAsEditor(`update content.items set ${assignment} where id = 'morning-pause'`);
 const sendGet = (url) => server.request('GET', url, { token });
 const findItem = async (id = 'morning-pause', locale = 'en') =>
@@ -146,6 +141,21 @@ describe('loading the catalogue again', () => {
     expect(await findItem('sound')).toBeUndefined();
   });
 
+  test("keeps an editor's tip that has the id of a newly shipped one", async () => {
+    await runAsEditor(
+      "insert into content.compass_tips values ('fawn-fawn-loop-en', 'fawn', 'fawn', 'loop', 'en', 'Title', 'By an editor')"
+    );
+    const text = { en: 'Shipped', es: 'Incluido' };
+    const tips = [{ patternA: 'fawn', patternB: 'fawn', kind: 'loop', title: text, text }];
+    writeFileSync(path.join(contentDirectory, 'compass-tips.yaml'), JSON.stringify(tips));
+
+    await reloadCatalogue();
+    expect(await server.stores.compass.listTips('fawn', 'fawn')).toMatchObject([
+      { text: 'By an editor' },
+      { text: 'Incluido' }
+    ]);
+  });
+
   test('adds a newly shipped item with its translation', async () => {
     writeFileSync(path.join(contentDirectory, 'rendered/new.json'), JSON.stringify(createRenderedItem('new', 'story')));
     await reloadCatalogue();
@@ -154,7 +164,7 @@ describe('loading the catalogue again', () => {
 });
 
 test('an editor can run every SQL example of the guide in order, and each changes a row', async () => {
-  for (const example of listSqlExamples(GUIDE)) {
+  for (const example of listSqlExamples()) {
     const results = await runAsEditor(example);
     expect(results.at(-1).rowCount).toBeGreaterThan(0);
   }

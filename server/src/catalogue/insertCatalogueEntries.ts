@@ -1,16 +1,29 @@
+import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
+
 import { type Database, runTransaction, type Transaction } from '../database/connection';
 
 import { catalogueEntries } from './schema';
 
+type CatalogueInsert<Entry> = {
+  kind: string;
+  table: PgTable & { id: AnyPgColumn<{ data: string; notNull: true }> };
+  entries: Entry[];
+  /** Not called if no entry was inserted. */
+  insertTranslations?: (transaction: Transaction, insertedEntries: Entry[]) => Promise<unknown>;
+};
+
+const selectByIds = <Entry extends { id: string }>(entries: Entry[], rows: { id: string }[]): Entry[] => {
+  const ids = new Set(rows.map(({ id }) => id));
+  return entries.filter(({ id }) => ids.has(id));
+};
+
 /**
- * Calls `insertEntries` with the entries of `kind` that this database has never loaded, if there are any. An entry is
- * loaded once, so later starts neither overwrite an editor's change nor restore a deleted row.
+ * Inserts the entries of `kind` that this database has never loaded, so that later starts neither overwrite an editor's
+ * change nor restore a deleted row. An entry whose id an editor has already used is skipped.
  */
 export const insertCatalogueEntries = async <Entry extends { id: string }>(
   database: Database,
-  kind: string,
-  entries: Entry[],
-  insertEntries: (transaction: Transaction, newEntries: Entry[]) => Promise<void>
+  { kind, table, entries, insertTranslations }: CatalogueInsert<Entry>
 ): Promise<void> => {
   if (entries.length === 0) return;
 
@@ -20,8 +33,13 @@ export const insertCatalogueEntries = async <Entry extends { id: string }>(
       .values(entries.map(({ id }) => ({ kind, id })))
       .onConflictDoNothing()
       .returning();
-    const newIds = new Set(newRows.map(({ id }) => id));
-    const newEntries = entries.filter(({ id }) => newIds.has(id));
-    if (newEntries.length > 0) await insertEntries(transaction, newEntries);
+    if (newRows.length === 0) return;
+
+    const insertedRows = await transaction
+      .insert(table)
+      .values(selectByIds(entries, newRows))
+      .onConflictDoNothing()
+      .returning({ id: table.id });
+    if (insertedRows.length > 0) await insertTranslations?.(transaction, selectByIds(entries, insertedRows));
   });
 };

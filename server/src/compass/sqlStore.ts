@@ -1,8 +1,8 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { insertCatalogueEntries } from '../catalogue/insertCatalogueEntries';
 import { type Database, runTransaction, type Transaction } from '../database/connection';
-import { users } from '../users/schema';
+import { lockUsers } from '../users/lockUsers';
 
 import { compassTips, invites, links } from './schema';
 import type { CompassQueries, CompassStore } from './store';
@@ -30,13 +30,7 @@ export const createSqlCompassStore = (database: Database): CompassStore => ({
 
   runWithUsersLocked: (userIds, callback) =>
     runTransaction(database, async (transaction) => {
-      // A fixed lock order prevents a deadlock when two people accept each other's codes.
-      await transaction
-        .select({ id: users.id })
-        .from(users)
-        .where(inArray(users.id, userIds))
-        .orderBy(users.id)
-        .for('no key update');
+      await lockUsers(transaction, userIds);
       return callback(createQueries(transaction));
     }),
 
@@ -47,8 +41,5 @@ export const createSqlCompassStore = (database: Database): CompassStore => ({
       .where(and(eq(compassTips.patternA, patternA), eq(compassTips.patternB, patternB)))
       .orderBy(compassTips.id),
 
-  addCatalogueTips: (tips) =>
-    insertCatalogueEntries(database, 'compass_tip', tips, async (transaction, newTips) => {
-      await transaction.insert(compassTips).values(newTips);
-    })
+  addCatalogueTips: (entries) => insertCatalogueEntries(database, { kind: 'compass_tip', table: compassTips, entries })
 });

@@ -58,29 +58,28 @@ export const createSqlContentStore = (database: Database): ContentStore => ({
       .orderBy(questions.order, questions.id),
 
   addCatalogueItems: (entries) =>
-    insertCatalogueEntries(database, 'item', entries, async (transaction, newEntries) => {
-      const insertedRows = await transaction
-        .insert(items)
-        .values(newEntries)
-        .onConflictDoNothing()
-        .returning({ id: items.id });
-      // An entry whose id an editor has already used is skipped with its translations.
-      const translations = newEntries
-        .filter(({ id }) => insertedRows.some((row) => row.id === id))
-        .flatMap((entry) => entry.translations.map((translation) => ({ ...translation, itemId: entry.id })));
-      if (translations.length > 0) await transaction.insert(itemTranslations).values(translations);
+    insertCatalogueEntries(database, {
+      kind: 'item',
+      table: items,
+      entries,
+      insertTranslations: (transaction, insertedEntries) =>
+        transaction
+          .insert(itemTranslations)
+          .values(
+            insertedEntries.flatMap(({ id, translations }) => translations.map((row) => ({ ...row, itemId: id })))
+          )
     }),
 
   addCatalogueQuestions: (entries) =>
-    insertCatalogueEntries(database, 'question', entries, async (transaction, newEntries) => {
-      const insertedRows = await transaction
-        .insert(questions)
-        .values(newEntries)
-        .onConflictDoNothing()
-        .returning({ id: questions.id });
-      const translations = newEntries
-        .filter(({ id }) => insertedRows.some((row) => row.id === id))
-        .flatMap((entry) => entry.translations.map((translation) => ({ ...translation, questionId: entry.id })));
-      if (translations.length > 0) await transaction.insert(questionTranslations).values(translations);
+    insertCatalogueEntries(database, {
+      kind: 'question',
+      table: questions,
+      entries,
+      insertTranslations: (transaction, insertedEntries) =>
+        transaction
+          .insert(questionTranslations)
+          .values(
+            insertedEntries.flatMap(({ id, translations }) => translations.map((row) => ({ ...row, questionId: id })))
+          )
     })
 });

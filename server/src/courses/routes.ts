@@ -1,10 +1,10 @@
-import { resolveLocale } from '@leeward/domain';
 import { Type } from '@sinclair/typebox';
 
 import { toContentItem } from '../content/contentItem';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import type { App } from '../http/app';
+import { getRequestLocale } from '../http/getRequestLocale';
 import { identifierSchema, localeQuerySchema } from '../http/schemas';
 import { createMediaUrls } from '../media/mediaUrls';
 
@@ -27,8 +27,8 @@ const getLessonSchema = {
 export const registerCourseRoutes = (app: App, context: ServerContext): void => {
   const { stores, clock } = context;
 
-  app.get('/courses', { schema: listCoursesSchema }, async ({ query }) => {
-    const locale = resolveLocale(query.locale);
+  app.get('/courses', { schema: listCoursesSchema }, async (request) => {
+    const locale = getRequestLocale(request);
     const storedCourses = await stores.courses.listCourses(locale, clock.now());
     const storedOutlines = await stores.courses.listOutlines(locale, clock.now());
     return { courses: toCourses(storedCourses, storedOutlines) };
@@ -38,7 +38,7 @@ export const registerCourseRoutes = (app: App, context: ServerContext): void => 
     if (!request.session.user.isPremium) {
       throw new ApiError(403, 'premium_required', 'The lesson requires an active subscription.');
     }
-    const locale = resolveLocale(request.query.locale);
+    const locale = getRequestLocale(request);
     const storedLesson = await stores.courses.findLesson(request.params.id, locale, clock.now());
     if (!storedLesson) throw new ApiError(404, 'not_found', 'No published lesson has this id.');
 

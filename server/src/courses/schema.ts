@@ -1,6 +1,6 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, check, integer, jsonb, primaryKey, text } from 'drizzle-orm/pg-core';
-import { type ExercisePrompt, LESSON_KINDS, LOCALES, MAX_ANSWER_COUNT } from '@leeward/domain';
+import { type ExercisePrompt, LESSON_KINDS, LOCALES, MAX_EXERCISE_PROMPT_COUNT } from '@leeward/domain';
 
 import { isNotBlank, isOneOf, isSlug } from '../catalogue/constraints';
 import { contentSchema } from '../catalogue/schema';
@@ -82,8 +82,8 @@ export const lessons = contentSchema.table(
       sql`(${lesson.kind} = 'exercise') = (${lesson.prompts} <> '[]')`
     ),
     check(
-      `an exercise has at most ${MAX_ANSWER_COUNT} prompts`,
-      sql`${lesson.prompts} -> ${sql.raw(String(MAX_ANSWER_COUNT))} is null`
+      `an exercise has at most ${MAX_EXERCISE_PROMPT_COUNT} prompts`,
+      sql`${lesson.prompts} -> ${sql.raw(String(MAX_EXERCISE_PROMPT_COUNT))} is null`
     ),
     checkPrompts(lesson.prompts)
   ]

@@ -63,16 +63,16 @@ export const createSqlCourseStore = (database: Database): CourseStore => ({
   },
 
   addCatalogueCourses: (entries) =>
-    insertCatalogueEntries(database, 'course', entries, async (transaction, newEntries) => {
-      const insertedRows = await transaction
-        .insert(courses)
-        .values(newEntries)
-        .onConflictDoNothing()
-        .returning({ id: courses.id });
-      const translations = newEntries
-        .filter(({ id }) => insertedRows.some((row) => row.id === id))
-        .flatMap((entry) => entry.translations.map((translation) => ({ ...translation, courseId: entry.id })));
-      if (translations.length > 0) await transaction.insert(courseTranslations).values(translations);
+    insertCatalogueEntries(database, {
+      kind: 'course',
+      table: courses,
+      entries,
+      insertTranslations: (transaction, insertedEntries) =>
+        transaction
+          .insert(courseTranslations)
+          .values(
+            insertedEntries.flatMap(({ id, translations }) => translations.map((row) => ({ ...row, courseId: id })))
+          )
     }),
 
   addCatalogueLessons: async (entries) => {
@@ -82,16 +82,16 @@ export const createSqlCourseStore = (database: Database): CourseStore => ({
       ({ courseId, contentItemId }) => courseIds.has(courseId) && (contentItemId === null || itemIds.has(contentItemId))
     );
 
-    await insertCatalogueEntries(database, 'lesson', validEntries, async (transaction, newEntries) => {
-      const insertedRows = await transaction
-        .insert(lessons)
-        .values(newEntries)
-        .onConflictDoNothing()
-        .returning({ id: lessons.id });
-      const translations = newEntries
-        .filter(({ id }) => insertedRows.some((row) => row.id === id))
-        .flatMap((entry) => entry.translations.map((translation) => ({ ...translation, lessonId: entry.id })));
-      if (translations.length > 0) await transaction.insert(lessonTranslations).values(translations);
+    await insertCatalogueEntries(database, {
+      kind: 'lesson',
+      table: lessons,
+      entries: validEntries,
+      insertTranslations: (transaction, insertedEntries) =>
+        transaction
+          .insert(lessonTranslations)
+          .values(
+            insertedEntries.flatMap(({ id, translations }) => translations.map((row) => ({ ...row, lessonId: id })))
+          )
     });
   }
 });

@@ -3,7 +3,7 @@ import type { AutopilotMap } from '@leeward/domain';
 
 import type { Sealer } from '../crypto/sealer';
 import { type Database, runTransaction } from '../database/connection';
-import { users } from '../users/schema';
+import { lockUsers } from '../users/lockUsers';
 
 import { maps } from './schema';
 import type { MapStore } from './store';
@@ -23,7 +23,7 @@ export const createSqlMapStore = (database: Database, sealer: Sealer): MapStore 
 
   insert: ({ id, userId, createdAt, ...result }, expectedMapCount) =>
     runTransaction(database, async (transaction) => {
-      await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+      await lockUsers(transaction, [userId]);
       if ((await transaction.$count(maps, eq(maps.userId, userId))) !== expectedMapCount) return false;
 
       const sealedResult = sealer.seal(result, userId);

@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, lte, sql } from 'drizzle-orm';
 import type { PurchaseReceipt } from '@leeward/domain';
 
 import { type Database, runTransaction, type Transaction } from '../database/connection';
+import { lockUsers } from '../users/lockUsers';
 import { users } from '../users/schema';
 
 import { purchases } from './schema';
@@ -11,18 +12,17 @@ const matchesReceipt = ({ store, token }: PurchaseReceipt) =>
   and(eq(purchases.store, store), eq(purchases.token, token));
 
 const updatePremiumExpiry = async (transaction: Transaction, userIds: string[]) => {
-  const isAffectedUser = inArray(users.id, userIds);
   const latestEnd = transaction
     .select({ value: sql`max(greatest(${purchases.expiresAt}, ${purchases.graceEndsAt}))` })
     .from(purchases)
     .where(eq(purchases.userId, users.id));
 
   // Locking first gives the update a snapshot that includes a concurrent purchase by the same user.
-  await transaction.select({ id: users.id }).from(users).where(isAffectedUser).orderBy(users.id).for('no key update');
+  await lockUsers(transaction, userIds);
   await transaction
     .update(users)
     .set({ premiumExpiresAt: sql`(${latestEnd})` })
-    .where(isAffectedUser);
+    .where(inArray(users.id, userIds));
 };
 
 export const createSqlPurchaseStore = (database: Database): PurchaseStore => ({
