@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContentRow } from '@/components/content/ContentRow';
@@ -16,7 +16,7 @@ const renderItem = ({ item }: { item: ContentItem }) => <ContentRow item={item} 
 
 type Props = { filter: LibraryFilter; onClearFilter: () => void };
 
-export const LibraryResults = memo(function LibraryResults({ filter, onClearFilter }: Props) {
+export const LibraryResults = ({ filter, onClearFilter }: Props) => {
   const { t } = useTranslation('library');
   const { catalogueQuery, results } = useLibrarySearch(filter);
   const listRef = useRef<FlashListRef<ContentItem>>(null);
@@ -44,4 +44,4 @@ export const LibraryResults = memo(function LibraryResults({ filter, onClearFilt
       }
     />
   );
-});
+};

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -37,10 +37,8 @@ const LibraryActions = () => {
 
 export const LibraryScreen = () => {
   const { t } = useTranslation('library');
+  // Not deferred: FlashList changes its layouts during render, and throws if a row is measured before the commit.
   const [filter, setFilter] = useState(NO_FILTER);
-  const clearFilter = useCallback(() => setFilter(NO_FILTER), []);
-  // The field shows a keystroke at once, however long the list takes to render.
-  const deferredFilter = useDeferredValue(filter);
 
   return (
     <Screen isTab isScrollable={false} title={t('title')} actions={<LibraryActions />}>
@@ -52,7 +50,7 @@ export const LibraryScreen = () => {
         />
       </View>
       <TypeFilter selectedType={filter.type} onSelect={(type) => setFilter({ ...filter, type })} />
-      <LibraryResults filter={deferredFilter} onClearFilter={clearFilter} />
+      <LibraryResults filter={filter} onClearFilter={() => setFilter(NO_FILTER)} />
     </Screen>
   );
 };

@@ -1,5 +1,5 @@
-import type { Ref } from 'react';
-import { View } from 'react-native';
+import { type Ref, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 
 import { ScreenActivity } from './ScreenActivity';
@@ -11,6 +11,15 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 const RowGap = () => <View className="h-2.5" />;
 const getRowId = (row: { id: string }) => row.id;
 
+/** A browser can call a recycled cell's previous onLayout, whose row index may no longer exist. */
+const Cell = ({ onLayout, ...props }: ViewProps) => {
+  const latestOnLayout = useRef(onLayout);
+  useLayoutEffect(() => {
+    latestOnLayout.current = onLayout;
+  });
+  return <View {...props} onLayout={(event) => latestOnLayout.current?.(event)} />;
+};
+
 type Props<Row> = FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> };
 
 /** The list of a `Screen` with `isScrollable={false}`. */
@@ -19,6 +28,7 @@ export const ScreenList = <Row extends { id: string }>(props: Props<Row>) => (
     <FlashList
       keyExtractor={getRowId}
       contentContainerStyle={CONTENT_STYLE}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={RowGap}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"

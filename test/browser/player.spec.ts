@@ -191,6 +191,17 @@ test('a locked item plays after a purchase', async ({ page, account }) => {
   await expectAudibleCount(page, 1);
 });
 
+test('rapid changes of the search throw no error', async ({ page, account }) => {
+  await openSignedIn(page, account, '/library');
+  await expect(getButton(page, /Meditation ·/).first()).toBeVisible();
+  for (let index = 0; index < 20; index++) {
+    await page.getByRole('textbox').clear();
+    await page.getByRole('textbox').fill('steady rain');
+  }
+  await expect(getButton(page, / min/)).toHaveCount(1);
+  expect(await page.pageErrors()).toEqual([]);
+});
+
 test('the chest holds today’s card and a favourite', async ({ page, account }) => {
   await openSignedIn(page, account, '/player/unclench');
   await getButton(page, 'Add to favourites').click();
