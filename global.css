@@ -6,6 +6,18 @@ html {
   color-scheme: dark;
 }
 
+/* Text in a row may shrink below its longest word, as it does on phones. */
+* {
+  min-width: 0;
+}
+
+:focus-visible {
+  outline: 2px solid theme('colors.ink');
+  /* Inside the control, where a card or a scroll view cannot clip it. */
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px theme('colors.night');
+}
+
 /* A multiline field grows with its text, as it does on phones. */
 textarea {
   field-sizing: content;

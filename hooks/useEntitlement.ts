@@ -7,6 +7,7 @@ import {
   SUBSCRIPTION_QUERY_KEY
 } from '@/stores/entitlement';
 import { advanceServerClock, useServerClockStore } from '@/stores/serverClockStore';
+import { useSessionStore } from '@/stores/sessionStore';
 import { isPremiumAt } from '@leeward/domain';
 import { useQuery } from '@tanstack/react-query';
 
@@ -16,7 +17,8 @@ const CLOCK_TICK_INTERVAL_MS = 60_000;
 const RETRY_INTERVAL_MS = 60_000;
 
 export const useIsPremium = (): boolean => {
-  const user = useUser();
+  // Not useUser, which is null on the lock screen, where a paused premium item can be resumed.
+  const user = useSessionStore((session) => session.user);
   return useServerClockStore(({ reading }) => user !== null && isPremiumAt(user, reading?.serverTimeMs ?? Date.now()));
 };
 

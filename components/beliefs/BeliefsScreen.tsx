@@ -44,7 +44,8 @@ export const BeliefsScreen = () => {
         data={worksheets}
         renderItem={renderItem}
         refreshControl={refreshControl}
-        ListHeaderComponent={<SyncStatusLine />}
+        ListHeaderComponent={worksheets.length > 0 ? SyncStatusLine : null}
+        ListFooterComponent={worksheets.length === 0 ? SyncStatusLine : null}
         ListEmptyComponent={isLoaded ? emptyCard : <Spinner />}
       />
     </Screen>

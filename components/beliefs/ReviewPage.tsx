@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { EntrySummary } from '@/components/journal/EntrySummary';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { PageHeading } from '@/components/ui/PageHeading';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/tokens';
@@ -39,9 +40,7 @@ export const ReviewPage = ({ worksheet, onEdit }: Props) => {
 
   return (
     <>
-      <Text role="heading" aria-level={2} variant="title">
-        {t('review.title')}
-      </Text>
+      <PageHeading title={t('review.title')} />
       <AnswerCard step="thought" tint="lamp" onEdit={onEdit}>
         <Text>{worksheet.thought}</Text>
       </AnswerCard>

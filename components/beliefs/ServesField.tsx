@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useField } from 'formik';
 import { Notice } from '@/components/ui/Notice';
-import { RadioOption } from '@/components/ui/RadioOption';
+import { RadioRows } from '@/components/ui/RadioGroup';
 import { type BeliefWorksheetData, SERVES_ANSWERS } from '@leeward/domain';
 
 export const ServesField = () => {
@@ -11,17 +10,14 @@ export const ServesField = () => {
   return (
     <>
       {touched && error ? <Notice isError message={t('chooseAnswer')} /> : null}
-      <View role="radiogroup" aria-label={t('steps.serves.label')} className="gap-2">
-        {SERVES_ANSWERS.map((answer) => (
-          <RadioOption
-            key={answer}
-            label={t(`serves.${answer}.label`)}
-            description={t(`serves.${answer}.description`)}
-            isSelected={answer === value}
-            onPress={() => void setValue(answer)}
-          />
-        ))}
-      </View>
+      <RadioRows
+        label={t('steps.serves.label')}
+        options={SERVES_ANSWERS}
+        value={value}
+        getOptionLabel={(answer) => t(`serves.${answer}.label`)}
+        getOptionDescription={(answer) => t(`serves.${answer}.description`)}
+        onChange={(answer) => void setValue(answer)}
+      />
     </>
   );
 };

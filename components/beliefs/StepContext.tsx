@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormikContext } from 'formik';
-import { Card } from '@/components/ui/Card';
+import { LabeledCard } from '@/components/ui/LabeledCard';
 import { Text } from '@/components/ui/Text';
 import { useRecord } from '@/hooks/useRecords';
 import { type BeliefWorksheetData, getEntryExcerpt, type WorksheetStep } from '@leeward/domain';
@@ -15,11 +15,8 @@ export const StepContext = ({ step }: { step: WorksheetStep }) => {
   if (!text) return null;
 
   return (
-    <Card tint="lamp" hasPadding={false} className="mt-1 gap-0.5 px-4 py-3">
-      <Text variant="overline" color="lamp">
-        {t(isFirstStep ? 'fromEntry' : 'steps.thought.label')}
-      </Text>
+    <LabeledCard label={t(isFirstStep ? 'fromEntry' : 'steps.thought.label')} tint="lamp">
       <Text numberOfLines={3}>{text}</Text>
-    </Card>
+    </LabeledCard>
   );
 };

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { FormField } from '@/components/ui/FormField';
+import { PageHeading } from '@/components/ui/PageHeading';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { BELIEF_THOUGHT_LIMIT, DEFAULT_TEXT_LIMIT, WORKSHEET_STEPS, type WorksheetStep } from '@leeward/domain';
@@ -30,12 +31,7 @@ export const StepPage = ({ step }: Props) => {
     <>
       <ProgressBar label={t('worksheet')} progress={(WORKSHEET_STEPS.indexOf(step) + 1) / WORKSHEET_STEPS.length} />
       <StepContext step={step} />
-      <View className="gap-1 pt-1">
-        <Text role="heading" aria-level={2} variant="title">
-          {question}
-        </Text>
-        <Text color="mist">{t(`steps.${step}.prompt`)}</Text>
-      </View>
+      <PageHeading title={question} subtitle={t(`steps.${step}.prompt`)} />
       <AnswerField step={step} />
       <View className="my-1 gap-1 border-l-2 border-outline pl-3">
         <Text variant="overline" color="mist">

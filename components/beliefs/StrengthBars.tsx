@@ -6,16 +6,14 @@ import type { ColorName } from '@/constants/tokens';
 import { MAX_BELIEF_STRENGTH } from '@leeward/domain';
 
 const StrengthBar = ({ label, strength, color }: { label: string; strength: number; color: ColorName }) => (
-  <View className="flex-row items-center gap-3">
-    <Text variant="small" color="mist" className="min-w-[3.5rem]">
-      {label}
-    </Text>
-    <View className="flex-1">
-      <ValueBar fraction={strength / MAX_BELIEF_STRENGTH} color={color} />
+  <View className="gap-1">
+    <View className="flex-row items-center justify-between">
+      <Text variant="small" color="mist">
+        {label}
+      </Text>
+      <Text variant="strong">{strength}</Text>
     </View>
-    <Text variant="strong" className="min-w-[1.75rem] text-right">
-      {strength}
-    </Text>
+    <ValueBar fraction={strength / MAX_BELIEF_STRENGTH} color={color} />
   </View>
 );
 
@@ -28,7 +26,7 @@ export const StrengthBars = ({ before, after }: { before: number; after: number 
   };
 
   return (
-    <View className="gap-1">
+    <View className="gap-2">
       <StrengthBar label={t('strength.before')} strength={before} color="lamp" />
       <StrengthBar label={t('strength.after')} strength={after} color="sea" />
       <Text className="mt-1">{describeChange()}</Text>

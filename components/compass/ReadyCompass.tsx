@@ -13,8 +13,8 @@ import { TipCard } from './TipCard';
 const StrengthColumn = ({ name, strengths, color }: { name: string; strengths: Strength[]; color: ColorName }) => {
   const { t } = useTranslation();
   return (
-    <View className="min-w-[7rem] flex-1 items-start gap-2">
-      <Text variant="strong" numberOfLines={1}>
+    <View className="min-w-[40%] max-w-full grow items-start gap-2">
+      <Text variant="strong" className="max-w-full">
         {name}
       </Text>
       {strengths.map((strength) => (

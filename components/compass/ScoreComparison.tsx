@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { clsx } from 'clsx';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { COLORS } from '@/constants/tokens';
 import { type Pattern, PATTERNS, type SharedProfile } from '@leeward/domain';
 
@@ -21,6 +22,7 @@ const ScoreBar = ({ pattern, score, isMirrored }: { pattern: Pattern; score: num
 
 export const ScoreComparison = ({ me, partner }: { me: SharedProfile; partner: SharedProfile }) => {
   const { t } = useTranslation(['compass', 'common']);
+  const isLargeText = useIsLargeText();
   return (
     <Card className="gap-3">
       <View className="flex-row justify-between gap-4">
@@ -39,18 +41,27 @@ export const ScoreComparison = ({ me, partner }: { me: SharedProfile; partner: S
             accessible
             role="img"
             aria-label={t('ready.scores', { patternName, ownScore, partnerScore, name: partner.displayName })}
-            className="flex-row items-center"
           >
-            <ScoreBar pattern={pattern} score={ownScore} isMirrored />
-            <Text
-              variant="smallStrong"
-              color={pattern}
-              numberOfLines={1}
-              className="w-[5.25rem] max-w-[45%] text-center"
-            >
-              {patternName}
-            </Text>
-            <ScoreBar pattern={pattern} score={partnerScore} />
+            {isLargeText && (
+              <Text variant="smallStrong" color={pattern} className="text-center">
+                {patternName}
+              </Text>
+            )}
+            <View className="flex-row items-center gap-1">
+              <ScoreBar pattern={pattern} score={ownScore} isMirrored />
+              {!isLargeText && (
+                <Text
+                  variant="smallStrong"
+                  color={pattern}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  className="w-[4.75rem] text-center"
+                >
+                  {patternName}
+                </Text>
+              )}
+              <ScoreBar pattern={pattern} score={partnerScore} />
+            </View>
           </View>
         );
       })}

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { AbuseHelpCard } from '@/components/help/AbuseHelpCard';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import eyeIcon from '@iconify-icons/mdi/eye-outline';
 import unlinkIcon from '@iconify-icons/mdi/link-variant-off';
 import lockIcon from '@iconify-icons/mdi/lock-outline';
-
-import { SafetyNote } from './SafetyNote';
 
 const TERMS = [
   { key: 'shared', icon: eyeIcon },
@@ -23,7 +22,7 @@ export const SharingTerms = () => {
           <ListRow key={key} icon={icon} title={t(`terms.${key}.title`)} subtitle={t(`terms.${key}.text`)} />
         ))}
       </ListGroup>
-      <SafetyNote />
+      <AbuseHelpCard />
     </Section>
   );
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
+import { LabeledCard } from '@/components/ui/LabeledCard';
 import { Text } from '@/components/ui/Text';
 import type { CompassTip } from '@leeward/domain';
 
@@ -8,15 +9,12 @@ export const TipCard = ({ tip: { kind, title, text }, partnerName }: { tip: Comp
 
   if (kind === 'phrase') {
     return (
-      <Card tint="sea" className="gap-1.5">
-        <Text variant="overline" color="sea">
-          {t('tips.phrase')}
-        </Text>
+      <LabeledCard label={t('tips.phrase')} tint="sea">
         <Text variant="quote">{t('quotation', { text })}</Text>
         <Text variant="small" color="mist">
           {title}
         </Text>
-      </Card>
+      </LabeledCard>
     );
   }
   return (

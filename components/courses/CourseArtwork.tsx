@@ -1,19 +1,15 @@
 import { type ComponentProps, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { NightScene } from '@/components/ui/NightScene';
-import { type ColorName, COLORS } from '@/constants/tokens';
+import { PersonFigure } from '@/components/ui/PersonFigure';
+import { COLORS } from '@/constants/tokens';
 
 type Artwork = Pick<ComponentProps<typeof NightScene>, 'sky' | 'moon'> & { motif: ReactNode };
 
 const LINE = { fill: 'none', stroke: COLORS.moon, strokeWidth: 2.5, strokeLinecap: 'round' } as const;
 
-const Figure = ({ x, color, tilt = 0 }: { x: number; color: ColorName; tilt?: number }) => (
-  <G transform={`translate(${x} 124) rotate(${tilt})`} fill={COLORS[color]}>
-    <Circle cy={-60} r={12} />
-    <Path d="M-21 6V-22A21 21 0 0 1 21-22V6Z" />
-  </G>
-);
+const GROUND_Y = 124;
 
 const ARTWORK_BY_COURSE_ID: Record<string, Artwork> = {
   'resolving-conflict': {
@@ -24,8 +20,8 @@ const ARTWORK_BY_COURSE_ID: Record<string, Artwork> = {
           {...LINE}
           d="M84 96C118 98 146 70 138 42C132 22 106 30 112 54C120 86 176 84 174 56C173 42 155 44 158 60C163 86 204 96 236 96"
         />
-        <Figure x={76} color="fight" tilt={4} />
-        <Figure x={244} color="freeze" tilt={-4} />
+        <PersonFigure x={76} y={GROUND_Y} color="fight" tilt={4} />
+        <PersonFigure x={244} y={GROUND_Y} color="freeze" tilt={-4} />
       </>
     )
   },
@@ -37,8 +33,8 @@ const ARTWORK_BY_COURSE_ID: Record<string, Artwork> = {
         <Path {...LINE} opacity={0.8} d="M143 48A28 28 0 0 1 143 80" />
         <Path {...LINE} opacity={0.6} d="M156 40A42 42 0 0 1 156 88" />
         <Path {...LINE} opacity={0.4} d="M169 32A56 56 0 0 1 169 96" />
-        <Figure x={102} color="lamp" tilt={3} />
-        <Figure x={220} color="sea" tilt={-10} />
+        <PersonFigure x={102} y={GROUND_Y} color="lamp" tilt={3} />
+        <PersonFigure x={220} y={GROUND_Y} color="sea" tilt={-10} />
       </>
     )
   },
@@ -48,8 +44,8 @@ const ARTWORK_BY_COURSE_ID: Record<string, Artwork> = {
     motif: (
       <>
         <Path {...LINE} d="M132 120V78M188 120V78M132 92Q160 66 188 92M146 120V83M160 120V79M174 120V83M132 108H188" />
-        <Figure x={90} color="fawn" tilt={2} />
-        <Figure x={230} color="lamp" tilt={-2} />
+        <PersonFigure x={90} y={GROUND_Y} color="fawn" tilt={2} />
+        <PersonFigure x={230} y={GROUND_Y} color="lamp" tilt={-2} />
       </>
     )
   }
@@ -60,8 +56,8 @@ const DEFAULT_ARTWORK: Artwork = {
   moon: { xPercent: 74, yPercent: 30, radius: 12 },
   motif: (
     <>
-      <Figure x={134} color="sea" tilt={6} />
-      <Figure x={186} color="fawn" tilt={-6} />
+      <PersonFigure x={134} y={GROUND_Y} color="sea" tilt={6} />
+      <PersonFigure x={186} y={GROUND_Y} color="fawn" tilt={-6} />
     </>
   )
 };

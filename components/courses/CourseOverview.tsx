@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { PageHeading } from '@/components/ui/PageHeading';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -29,10 +30,7 @@ export const CourseOverview = ({ course }: { course: Course }) => {
         <CourseArtwork courseId={course.id} />
       </Card>
       <View className="gap-1.5">
-        <Text role="heading" aria-level={2} variant="title">
-          {course.title}
-        </Text>
-        <Text color="mist">{course.description}</Text>
+        <PageHeading title={course.title} subtitle={course.description} />
         <CourseStatus course={course} />
       </View>
       {!nextLesson && (

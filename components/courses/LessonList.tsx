@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useLessonActivities } from '@/hooks/useCourses';
 import { useIsPremium } from '@/hooks/useEntitlement';
 import bookIcon from '@iconify-icons/mdi/book-open-page-variant-outline';
@@ -23,6 +24,7 @@ export const LessonList = ({ lessons }: { lessons: LessonOutline[] }) => {
   const isPremium = useIsPremium();
   const activities = useLessonActivities();
   const openLesson = useOpenLesson();
+  const isLargeText = useIsLargeText();
 
   return lessons.map((lesson) => {
     const isCompleted = activities.get(lesson.id)?.isCompleted;
@@ -34,11 +36,13 @@ export const LessonList = ({ lessons }: { lessons: LessonOutline[] }) => {
         onPress={() => openLesson(lesson)}
         className="flex-row items-center gap-3 border-t border-line px-4 py-3 active:bg-raised"
       >
-        <IconBadge
-          icon={isCompleted ? checkIcon : KIND_ICONS[lesson.kind]}
-          color={isCompleted ? 'sea' : 'mist'}
-          size={36}
-        />
+        {!isLargeText && (
+          <IconBadge
+            icon={isCompleted ? checkIcon : KIND_ICONS[lesson.kind]}
+            color={isCompleted ? 'sea' : 'mist'}
+            size={36}
+          />
+        )}
         <View className="flex-1">
           <Text variant="strong">{lesson.title}</Text>
           <Text variant="small" color="mist">

@@ -134,7 +134,7 @@ describe('the canvas', () => {
     await fireGesture('genogram-tap', [toViewPoint(BEN)]);
     await pressControl('Parent', 'radio');
     await pressControl('Save');
-    expect(await screen.findByText('This link would make someone their own ancestor.')).toBeOnTheScreen();
+    expect(await screen.findByText('This connection would make someone their own ancestor.')).toBeOnTheScreen();
   });
 
   it('shares a PNG file', async () => {

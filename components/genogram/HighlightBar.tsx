@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
+import type { ChipProps } from '@/components/ui/Chip';
+import { ChipBar } from '@/components/ui/ChipBar';
 import type { GenogramHighlight } from '@leeward/domain';
 
 import { describeHighlight } from './descriptions';
@@ -15,28 +14,12 @@ type Props = {
 export const HighlightBar = ({ highlights, selectedKey, onSelect }: Props) => {
   const { t } = useTranslation('genogram');
   if (highlights.length === 0) return null;
-  return (
-    <View role="group" aria-label={t('highlight')}>
-      <FlatList
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="items-center gap-2 px-5"
-        data={highlights}
-        ListHeaderComponent={
-          <Text variant="overline" color="mist">
-            {t('highlight')}
-          </Text>
-        }
-        renderItem={({ item }) => (
-          <Chip
-            role="checkbox"
-            label={`${describeHighlight(item)} · ${item.personIds.size}`}
-            isSelected={item.key === selectedKey}
-            selectedColor="moon"
-            onPress={() => onSelect(item.key === selectedKey ? undefined : item.key)}
-          />
-        )}
-      />
-    </View>
-  );
+  const chips = highlights.map<ChipProps>((highlight) => ({
+    role: 'checkbox',
+    label: `${describeHighlight(highlight)} · ${highlight.personIds.size}`,
+    isSelected: highlight.key === selectedKey,
+    selectedColor: 'moon',
+    onPress: () => onSelect(highlight.key === selectedKey ? undefined : highlight.key)
+  }));
+  return <ChipBar label={t('highlight')} isLabelVisible chips={chips} />;
 };

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { LabeledCard } from '@/components/ui/LabeledCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { PageHeading } from '@/components/ui/PageHeading';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useIsSignedIn } from '@/hooks/useSession';
 import planIcon from '@iconify-icons/mdi/lighthouse-on';
 import { useNavigation } from '@react-navigation/native';
 
-import { AdviceCard } from './AdviceCard';
 import { RegionNumbers } from './RegionNumbers';
 
 export const HelpScreen = () => {
@@ -18,12 +18,7 @@ export const HelpScreen = () => {
 
   return (
     <Screen title={t('title')}>
-      <View className="gap-1.5 pb-1">
-        <Text role="heading" aria-level={2} variant="title">
-          {t('heading')}
-        </Text>
-        <Text color="mist">{t('introduction')}</Text>
-      </View>
+      <PageHeading title={t('heading')} subtitle={t('introduction')} />
       <RegionNumbers />
       {isSignedIn && (
         <Card hasPadding={false}>
@@ -36,13 +31,13 @@ export const HelpScreen = () => {
           />
         </Card>
       )}
-      <AdviceCard title={t('opening.title')}>
+      <LabeledCard label={t('opening.title')} labelColor="sea">
         <Text variant="quote">{t('opening.quote')}</Text>
-      </AdviceCard>
-      <AdviceCard title={t('abuse.title')}>
+      </LabeledCard>
+      <LabeledCard label={t('abuse.title')}>
         <Text>{t('abuse.explanation')}</Text>
         <Text>{t('abuse.advice')}</Text>
-      </AdviceCard>
+      </LabeledCard>
       <Text variant="small" color="mist" className="px-2 pt-1 text-center">
         {t('limits')}
       </Text>

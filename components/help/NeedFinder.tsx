@@ -26,14 +26,10 @@ export const NeedFinder = () => {
     <Section title={t('needFinder.title')}>
       <View>
         {/* Above the field, where the keyboard cannot cover it. The minimum height keeps the field from moving. */}
-        <View className="min-h-20 justify-center">
+        <View className="min-h-20">
           <View role="status" className={need || !isCrisis ? 'pb-2' : undefined}>
             {need && <NeedSuggestion need={need} />}
-            {!need && !isCrisis && (
-              <Text variant="small" color="mist">
-                {t(isBlank ? 'needFinder.hint' : 'needFinder.noMatch')}
-              </Text>
-            )}
+            {!need && !isCrisis && <Text color="mist">{t(isBlank ? 'needFinder.hint' : 'needFinder.noMatch')}</Text>}
           </View>
           <CrisisBanner text={text} />
         </View>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LabeledCard } from '@/components/ui/LabeledCard';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useHelpRegion } from '@/hooks/useHelpRegion';
 import { getHelpRegion, type HelpRegionCode } from '@leeward/domain';
 
-import { AdviceCard } from './AdviceCard';
 import { CallCard } from './CallCard';
 import { RegionSheet } from './RegionSheet';
 
@@ -29,9 +29,9 @@ export const RegionNumbers = () => {
       {region?.crisisLine ? (
         <CallCard title={t('crisisLine.title')} color="sea" {...region.crisisLine} />
       ) : (
-        <AdviceCard title={t('crisisLine.title')} color="sea">
+        <LabeledCard label={t('crisisLine.title')} tint="sea">
           <Text variant="small">{t('crisisLine.unlisted')}</Text>
-        </AdviceCard>
+        </LabeledCard>
       )}
       {region ? (
         <CallCard
@@ -41,9 +41,9 @@ export const RegionNumbers = () => {
           number={region.emergencyNumber}
         />
       ) : (
-        <AdviceCard title={t('emergency.title')} color="lamp">
+        <LabeledCard label={t('emergency.title')} tint="lamp">
           <Text variant="small">{t('emergency.unlisted')}</Text>
-        </AdviceCard>
+        </LabeledCard>
       )}
       {isSheetOpen && (
         <RegionSheet selectedCode={regionCode} onSelect={selectRegion} onClose={() => setIsSheetOpen(false)} />

@@ -1,3 +1,4 @@
+import { DateTimeInput as AndroidDateTimeInput } from '@/components/ui/date-input/DateTimeInput.android';
 import { useToastStore } from '@/stores/toastStore';
 import { BERLIN_NEW_YEAR, createEntry } from '@/test/support/journalFixtures';
 import { renderScreen } from '@/test/support/renderScreen';
@@ -12,7 +13,6 @@ import {
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-import { DateTimeInput as AndroidDateTimeInput } from './editor/date-input/DateTimeInput.android';
 import { JournalEditorScreen } from './JournalEditorScreen';
 
 const STORED_ENTRY = createEntry('entry-1', { situation: 'A tense call', ...BERLIN_NEW_YEAR });
@@ -207,7 +207,9 @@ test.each([
     .spyOn(DateTimePickerAndroid, 'open')
     .mockImplementation(({ onValueChange }) => onValueChange({}, selectedDate));
   const onChange = jest.fn();
-  await renderScreen(() => <AndroidDateTimeInput value={value} maximumDate={value} onChange={onChange} />);
+  await renderScreen(() => (
+    <AndroidDateTimeInput mode="datetime" value={value} maximumDate={value} onChange={onChange} />
+  ));
   await pressControl(name);
   expect(openDialog).toHaveBeenCalledWith(expect.objectContaining({ mode, value }));
   expect(onChange).toHaveBeenCalledWith(selectedDate);

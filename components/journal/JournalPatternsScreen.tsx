@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
 import { MessageCard } from '@/components/ui/MessageCard';
+import { RadioChips } from '@/components/ui/RadioGroup';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { useJournalEntries } from '@/hooks/useJournalEntries';
@@ -27,17 +26,14 @@ export const JournalPatternsScreen = () => {
 
   return (
     <Screen title={t('patterns.title')} isScrollable={false}>
-      <View role="radiogroup" aria-label={t('patterns.period')} className="flex-row flex-wrap gap-x-2 px-5">
-        {PERIOD_DAY_COUNTS.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={t(`patterns.periods.${option}`)}
-            isSelected={option === dayCount}
-            onPress={() => setDayCount(option)}
-          />
-        ))}
-      </View>
+      <RadioChips
+        label={t('patterns.period')}
+        options={PERIOD_DAY_COUNTS}
+        value={dayCount}
+        getOptionLabel={(option) => t(`patterns.periods.${option}`)}
+        onChange={setDayCount}
+        className="px-5"
+      />
       <ScreenScrollView>
         {!isLoaded && <Spinner />}
         {isLoaded && hasEntries && <PeriodCharts period={period} onSelect={setSelection} />}

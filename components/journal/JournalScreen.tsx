@@ -36,9 +36,7 @@ export const JournalScreen = () => {
       isScrollable={false}
       title={t('title')}
       actions={
-        hasEntries && (
-          <IconButton icon={chartIcon} color="sea" size={28} label={t('patterns.open')} onPress={openPatterns} />
-        )
+        hasEntries && <IconButton icon={chartIcon} color="mist" label={t('patterns.open')} onPress={openPatterns} />
       }
     >
       {!hasEntries && !list.isLoaded && <Spinner />}

@@ -22,8 +22,8 @@ export const MapResult = ({ map }: { map: AutopilotMap }) => {
       <PatternCard rank="secondary" pattern={map.secondaryPattern} />
       <TriggersSection triggers={map.triggers} />
       {topTrigger && <LoopSection trigger={topTrigger} pattern={map.dominantPattern} />}
-      <StrengthsSection strengths={map.strengths} />
       <TechniquesSection map={map} />
+      <StrengthsSection strengths={map.strengths} />
       <Text variant="small" color="mist" className="my-2 text-center">
         {t('result.disclaimer', { date: formatDate(map.createdAt) })}
       </Text>

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { CourseArtwork } from '@/components/courses/CourseArtwork';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { PageHeading } from '@/components/ui/PageHeading';
 import { Text } from '@/components/ui/Text';
 import bookIcon from '@iconify-icons/mdi/book-open-page-variant-outline';
 import headphonesIcon from '@iconify-icons/mdi/headphones';
@@ -28,12 +29,10 @@ export const PaywallHero = ({ course }: { course?: Course }) => {
           <CourseArtwork courseId={course?.id} />
         </Card>
       )}
-      <View className="gap-1">
-        <Text role="heading" aria-level={2} variant="title">
-          {t('headline')}
-        </Text>
-        <Text color="mist">{course ? t('unlockCourse', { title: course.title }) : t('unlockEverything')}</Text>
-      </View>
+      <PageHeading
+        title={t('headline')}
+        subtitle={course ? t('unlockCourse', { title: course.title }) : t('unlockEverything')}
+      />
       <View className="gap-2.5 py-1">
         {BENEFITS.map(({ key, icon }) => (
           <View key={key} className="flex-row items-center gap-3">

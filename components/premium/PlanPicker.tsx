@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RadioOption } from '@/components/ui/RadioOption';
+import { RadioRows } from '@/components/ui/RadioGroup';
 import type { Plan } from '@/services/billing';
 
 import { getYearlySavingPercent } from './getYearlySavingPercent';
@@ -17,16 +16,13 @@ export const PlanPicker = ({ plans, selectedPlan, onSelect }: Props) => {
   };
 
   return (
-    <View role="radiogroup" aria-label={t('choosePlan')} className="gap-2">
-      {plans.map((plan) => (
-        <RadioOption
-          key={plan.id}
-          label={t(`plans.${plan.period}.name`)}
-          description={describePlan(plan)}
-          isSelected={plan.id === selectedPlan.id}
-          onPress={() => onSelect(plan)}
-        />
-      ))}
-    </View>
+    <RadioRows
+      label={t('choosePlan')}
+      options={plans}
+      value={selectedPlan}
+      getOptionLabel={({ period }) => t(`plans.${period}.name`)}
+      getOptionDescription={describePlan}
+      onChange={onSelect}
+    />
   );
 };

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { selectionAsync } from 'expo-haptics';
 import { FadeIn } from '@/components/ui/FadeIn';
-import { RadioOption } from '@/components/ui/RadioOption';
+import { RadioRows } from '@/components/ui/RadioGroup';
 import { Text } from '@/components/ui/Text';
 
 import { ANSWER_VALUES, getAnswerLabel } from './answerLabels';
@@ -27,16 +27,13 @@ export const Statement = ({ text, answer, onAnswer }: Props) => {
           </Text>
         </FadeIn>
       </View>
-      <View role="radiogroup" aria-label={text} className="gap-2">
-        {ANSWER_VALUES.map((value) => (
-          <RadioOption
-            key={value}
-            label={getAnswerLabel(value)}
-            isSelected={answer === value}
-            onPress={() => selectAnswer(value)}
-          />
-        ))}
-      </View>
+      <RadioRows
+        label={text}
+        options={ANSWER_VALUES}
+        value={answer}
+        getOptionLabel={getAnswerLabel}
+        onChange={selectAnswer}
+      />
     </>
   );
 };

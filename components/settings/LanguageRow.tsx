@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
-import { RadioOption } from '@/components/ui/RadioOption';
+import { RadioRows } from '@/components/ui/RadioGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { saveProfile } from '@/hooks/useAccount';
@@ -32,16 +31,13 @@ export const LanguageRow = () => {
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet isOpen={isSheetOpen} title={t('language.title')} onClose={() => setIsSheetOpen(false)}>
-        <View role="radiogroup" aria-label={t('language.title')} className="gap-2">
-          {LOCALES.map((locale) => (
-            <RadioOption
-              key={locale}
-              label={t('language.name', { lng: locale })}
-              isSelected={locale === currentLocale}
-              onPress={() => selectLocale(locale)}
-            />
-          ))}
-        </View>
+        <RadioRows
+          label={t('language.title')}
+          options={LOCALES}
+          value={currentLocale}
+          getOptionLabel={(locale) => t('language.name', { lng: locale })}
+          onChange={selectLocale}
+        />
         <Text variant="small" color="mist">
           {t('language.note')}
         </Text>

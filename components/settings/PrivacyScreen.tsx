@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { PageHeading } from '@/components/ui/PageHeading';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import accountIcon from '@iconify-icons/mdi/account-outline';
 import deviceIcon from '@iconify-icons/mdi/cellphone';
 import compassIcon from '@iconify-icons/mdi/compass-outline';
@@ -25,9 +25,7 @@ export const PrivacyScreen = () => {
   const { t } = useTranslation('settings');
   return (
     <Screen title={t('privacy.title')}>
-      <Text role="heading" aria-level={2} variant="title">
-        {t('privacy.heading')}
-      </Text>
+      <PageHeading title={t('privacy.heading')} />
       {TOPICS.map(({ key, icon }) => (
         <TopicCard key={key} icon={icon} title={t(`privacy.${key}.title`)} text={t(`privacy.${key}.text`)} />
       ))}

@@ -13,9 +13,9 @@ import { formatDate } from '@/utils/dates';
 import bellIcon from '@iconify-icons/mdi/bell-outline';
 import clockIcon from '@iconify-icons/mdi/clock-outline';
 
-import { TimePicker } from './time-picker/TimePicker';
-import { TIME_FORMAT } from './time-picker/types';
+import { ReminderTimePicker } from './ReminderTimePicker';
 
+const TIME_FORMAT = 'HH:mm';
 const DEFAULT_REMINDER_TIME = '09:00';
 
 const PermissionGuidance = () => {
@@ -43,9 +43,9 @@ export const ReminderGroup = () => {
   const { isAvailable, isPermissionDenied, reminderTime, setReminderTime, error } = useReminder();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const confirmTime = (time: string) => {
+  const confirmTime = (date: Date) => {
     setIsPickerOpen(false);
-    setReminderTime(time);
+    setReminderTime(moment(date).format(TIME_FORMAT));
   };
 
   if (!isAvailable) {
@@ -77,7 +77,11 @@ export const ReminderGroup = () => {
       </ListGroup>
       <ErrorNotice error={error} />
       {isPickerOpen && reminderTime !== null && (
-        <TimePicker time={reminderTime} onConfirm={confirmTime} onClose={() => setIsPickerOpen(false)} />
+        <ReminderTimePicker
+          initialDate={moment(reminderTime, TIME_FORMAT).toDate()}
+          onConfirm={confirmTime}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </>
   );

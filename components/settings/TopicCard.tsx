@@ -8,9 +8,9 @@ type Props = { icon: IconData; title: string; text: string };
 
 export const TopicCard = ({ icon, title, text }: Props) => (
   <Card className="gap-2">
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-3">
       <IconBadge icon={icon} size={36} />
-      <Text role="heading" aria-level={2} variant="strong" className="flex-1">
+      <Text role="heading" aria-level={2} variant="strong" className="max-w-full">
         {title}
       </Text>
     </View>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { RadioChips } from '@/components/ui/RadioGroup';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { PATTERNS } from '@leeward/domain';
@@ -26,18 +25,14 @@ export const ParticipantCard = ({ label, participant, onChange }: Props) => {
       <Text variant="small" color="mist">
         {t('talk.participants.question')}
       </Text>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
-        {PATTERN_CHOICES.map((pattern) => (
-          <Chip
-            key={pattern}
-            role="radio"
-            label={t(`talk.patterns.${pattern}.choice`)}
-            isSelected={participant.pattern === pattern}
-            selectedColor={pattern === 'unsure' ? 'mist' : pattern}
-            onPress={() => onChange({ ...participant, pattern })}
-          />
-        ))}
-      </View>
+      <RadioChips
+        label={label}
+        options={PATTERN_CHOICES}
+        value={participant.pattern}
+        getOptionLabel={(pattern) => t(`talk.patterns.${pattern}.choice`)}
+        getOptionColor={(pattern) => (pattern === 'unsure' ? 'mist' : pattern)}
+        onChange={(pattern) => onChange({ ...participant, pattern })}
+      />
     </Card>
   );
 };

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ContentRow } from '@/components/content/ContentRow';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { RadioChips } from '@/components/ui/RadioGroup';
 import { SceneBanner } from '@/components/ui/SceneBanner';
 import { Section } from '@/components/ui/Section';
 import { usePracticeItems } from '@/hooks/usePracticeItems';
@@ -23,21 +22,14 @@ export const PauseStep = () => {
       <SceneBanner sky="deep" title={t('talk.pause.title')} message={t('talk.pause.message')} />
       <Card className="gap-3">
         <Countdown key={pauseMinutes} durationSec={pauseMinutes * 60} />
-        <View
-          role="radiogroup"
-          aria-label={t('talk.pause.length')}
-          className="flex-row flex-wrap justify-center gap-x-2"
-        >
-          {PAUSE_MINUTES.map((minutes) => (
-            <Chip
-              key={minutes}
-              role="radio"
-              label={t('common:minutes', { count: minutes })}
-              isSelected={minutes === pauseMinutes}
-              onPress={() => setPauseMinutes(minutes)}
-            />
-          ))}
-        </View>
+        <RadioChips
+          label={t('talk.pause.length')}
+          options={PAUSE_MINUTES}
+          value={pauseMinutes}
+          getOptionLabel={(minutes) => t('common:minutes', { count: minutes })}
+          onChange={setPauseMinutes}
+          className="justify-center"
+        />
       </Card>
       {practice && (
         <Section title={t('talk.pause.practice')}>

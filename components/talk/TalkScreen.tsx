@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SafetyNote } from '@/components/compass/SafetyNote';
+import { AbuseHelpCard } from '@/components/help/AbuseHelpCard';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SceneBanner } from '@/components/ui/SceneBanner';
@@ -46,7 +46,7 @@ export const TalkScreen = () => {
                 onChange={(participant) => setParticipant(key, participant)}
               />
             ))}
-            <SafetyNote />
+            <AbuseHelpCard />
           </>
         )}
         {step.kind === 'pause' && <PauseStep />}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/ui/Card';
+import { LabeledCard } from '@/components/ui/LabeledCard';
 import { SceneBanner } from '@/components/ui/SceneBanner';
 import { Text } from '@/components/ui/Text';
 
@@ -10,12 +10,9 @@ type PromptKind = 'speaking' | 'listening' | 'reflecting' | 'confirming';
 const PromptCard = ({ participant: { name, pattern }, kind }: { participant: Participant; kind: PromptKind }) => {
   const { t } = useTranslation('compass');
   return (
-    <Card className="gap-1">
-      <Text variant="overline" color={pattern === 'unsure' ? 'mist' : pattern}>
-        {t('talk.promptFor', { name })}
-      </Text>
+    <LabeledCard label={t('talk.promptFor', { name })} labelColor={pattern === 'unsure' ? 'mist' : pattern}>
       <Text>{t(`talk.patterns.${pattern}.${kind}`)}</Text>
-    </Card>
+    </LabeledCard>
   );
 };
 
@@ -31,12 +28,9 @@ export const TurnStep = ({ kind, speaker, listener }: Props) => {
         title={t(`talk.${kind}.title`, names)}
         message={t(`talk.${kind}.message`)}
       />
-      <Card tint="sea" className="gap-1.5">
-        <Text variant="overline" color="sea">
-          {t('tips.phrase')}
-        </Text>
+      <LabeledCard label={t('tips.phrase')} tint="sea">
         <Text variant="quote">{t('quotation', { text: t(`talk.${kind}.phrase`) })}</Text>
-      </Card>
+      </LabeledCard>
       {kind === 'speak' ? (
         <>
           <PromptCard participant={speaker} kind="speaking" />

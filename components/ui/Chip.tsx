@@ -1,10 +1,11 @@
 import { Pressable, View } from 'react-native';
 import { applyOpacity, type ColorName, COLORS } from '@/constants/tokens';
 
+import { createCheckableProps } from './createCheckableProps';
 import { Icon, type IconData } from './Icon';
 import { Text } from './Text';
 
-type Props = {
+export type ChipProps = {
   label: string;
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';
@@ -13,14 +14,21 @@ type Props = {
   icon?: IconData;
 };
 
-export const Chip = ({ label, onPress, role = 'button', isSelected = false, selectedColor = 'sea', icon }: Props) => {
+export const Chip = ({
+  label,
+  onPress,
+  role = 'button',
+  isSelected = false,
+  selectedColor = 'sea',
+  icon
+}: ChipProps) => {
   const contentColor = isSelected ? 'night' : 'mist';
+  const roleProps =
+    role === 'button' ? { role, onPress: () => onPress() } : createCheckableProps(role, isSelected, onPress);
   return (
     <Pressable
-      role={role}
+      {...roleProps}
       aria-label={label}
-      aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => onPress()}
       className="min-h-touch min-w-touch max-w-full justify-center rounded-full py-1 active:opacity-70"
     >
       <View

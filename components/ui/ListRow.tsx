@@ -5,6 +5,7 @@ import chevronRightIcon from '@iconify-icons/mdi/chevron-right';
 
 import { Icon, type IconData } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3.5 px-4 py-3';
 
@@ -19,9 +20,10 @@ type Props = {
 };
 
 export const ListRow = ({ title, subtitle, icon, color, onPress, trailing }: Props) => {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <Icon icon={icon} color={color ?? 'mist'} />}
+      {icon && !isLargeText && <Icon icon={icon} color={color ?? 'mist'} />}
       <View className="flex-1">
         <Text variant="strong" color={color}>
           {title}

@@ -3,6 +3,7 @@ import { clsx } from 'clsx';
 import checkedIcon from '@iconify-icons/mdi/check-circle';
 import uncheckedIcon from '@iconify-icons/mdi/circle-outline';
 
+import { createCheckableProps } from './createCheckableProps';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -10,9 +11,7 @@ type Props = { label: string; description?: string; isSelected: boolean; onPress
 
 export const RadioOption = ({ label, description, isSelected, onPress }: Props) => (
   <Pressable
-    role="radio"
-    aria-checked={isSelected}
-    onPress={() => onPress()}
+    {...createCheckableProps('radio', isSelected, onPress)}
     className={clsx(
       'min-h-12 flex-row items-center gap-3 rounded-control border px-4 py-2.5 active:opacity-70',
       isSelected ? 'border-sea bg-sea/10' : 'border-line bg-surface'

@@ -3,8 +3,8 @@ import { clsx } from 'clsx';
 import { type ColorName, COLORS } from '@/constants/tokens';
 
 const VARIANT_CLASSES = {
-  display: 'font-black text-[2.5rem] leading-[3rem]',
-  title: 'font-black text-[1.75rem] leading-[2.125rem]',
+  display: 'font-black text-[2.5rem] leading-[3rem] web:text-[length:min(2.5rem,56px)] web:leading-[1.2]',
+  title: 'font-black text-[1.75rem] leading-[2.125rem] web:text-[length:min(1.75rem,39px)] web:leading-[1.215]',
   heading: 'font-bold text-[1.25rem] leading-[1.625rem]',
   strong: 'font-bold text-[1rem] leading-[1.375rem]',
   body: 'font-regular text-[1rem] leading-[1.5rem]',
@@ -17,6 +17,7 @@ const VARIANT_CLASSES = {
 };
 
 // Text that is already large scales less, as in the system's own styles, so that a word still fits on a line.
+// Browsers ignore maxFontSizeMultiplier, so the `web:` classes above set the same limit.
 const LARGE_TEXT_MAX_SCALE = 1.4;
 
 type Props = TextProps & { variant?: keyof typeof VARIANT_CLASSES; color?: ColorName };

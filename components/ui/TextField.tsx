@@ -75,7 +75,7 @@ export const TextField = ({
             onBlur?.(event);
           }}
           className={clsx(
-            'min-w-0 flex-1 px-3.5 py-3 font-regular text-[1rem] text-ink web:outline-none',
+            'min-w-0 flex-1 px-3.5 py-3 font-regular text-[1rem] text-ink web:shadow-none web:outline-none',
             // The maximum height keeps the caret above the keyboard on a small phone.
             inputProps.multiline ? 'max-h-40 min-h-24' : 'min-h-12'
           )}

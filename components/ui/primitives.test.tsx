@@ -1,5 +1,5 @@
 import { AppState, DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
-import { Dialog as PaperDialog } from 'react-native-paper';
+import { Modal as PaperModal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster } from 'sonner-native';
@@ -19,7 +19,7 @@ describe('a dialog', () => {
 
   test('has a maximum height in points', async () => {
     await renderDialog();
-    expect(screen.UNSAFE_getByType(PaperDialog).props.style.maxHeight).toEqual(expect.any(Number));
+    expect(screen.UNSAFE_getByType(PaperModal).props.contentContainerStyle.maxHeight).toEqual(expect.any(Number));
   });
 
   test.each([

@@ -3,20 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FadeIn } from '@/components/ui/FadeIn';
-import { IconBadge } from '@/components/ui/IconBadge';
 import { NightScene } from '@/components/ui/NightScene';
+import { PageHeading } from '@/components/ui/PageHeading';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import compassIcon from '@iconify-icons/mdi/compass-rose';
-import lighthouseIcon from '@iconify-icons/mdi/lighthouse-on';
-import boatIcon from '@iconify-icons/mdi/sail-boat';
 import { useNavigation } from '@react-navigation/native';
 
+import { CalmIllustration, MapIllustration, TogetherIllustration } from './illustrations';
+
 const PAGES = [
-  { key: 'map', sky: 'dusk', icon: compassIcon },
-  { key: 'calm', sky: 'sea', icon: lighthouseIcon },
-  { key: 'together', sky: 'ember', icon: boatIcon }
+  { key: 'map', sky: 'dusk', Illustration: MapIllustration },
+  { key: 'calm', sky: 'sea', Illustration: CalmIllustration },
+  { key: 'together', sky: 'ember', Illustration: TogetherIllustration }
 ] as const;
 
 export const IntroductionScreen = () => {
@@ -42,17 +40,14 @@ export const IntroductionScreen = () => {
         label={t('introduction.progress', { number: pageIndex + 1, total: PAGES.length })}
         progress={(pageIndex + 1) / PAGES.length}
       />
-      <View className="my-2 min-h-44 grow items-center justify-center overflow-hidden rounded-card">
+      <View aria-hidden className="my-2 min-h-44 grow overflow-hidden rounded-card">
         <NightScene sky={page.sky} />
-        <IconBadge icon={page.icon} color="moon" size={136} />
+        <View className="absolute inset-0">
+          <page.Illustration />
+        </View>
       </View>
       <FadeIn key={page.key}>
-        <Text role="heading" aria-level={2} variant="title">
-          {t(`introduction.${page.key}.title`)}
-        </Text>
-        <Text color="mist" className="mt-2">
-          {t(`introduction.${page.key}.message`)}
-        </Text>
+        <PageHeading title={t(`introduction.${page.key}.title`)} subtitle={t(`introduction.${page.key}.message`)} />
       </FadeIn>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PageHeading } from '@/components/ui/PageHeading';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -35,10 +36,7 @@ export const LessonContent = ({ lessonId, courseLessonIds }: Props) => {
           {courseLessonIds && `${t('position', { number: lessonIndex + 1, total: courseLessonIds.length })} · `}
           {t('common:minutes', { count: lesson.durationMin })}
         </Text>
-        <Text role="heading" aria-level={2} variant="title">
-          {lesson.title}
-        </Text>
-        <Text color="mist">{lesson.summary}</Text>
+        <PageHeading title={lesson.title} subtitle={lesson.summary} />
       </View>
       {lesson.kind === 'video' && <LessonVideo lesson={lesson} />}
       <LessonMarkdown source={lesson.body} />

@@ -16,10 +16,7 @@ export const ReadingView = ({ children }: { children: ReactNode }) => {
       <View className="px-5 pb-2">
         <ProgressBar label={t('readingProgress')} progress={progress} />
       </View>
-      <ScreenScrollView
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setProgress(getScrollProgress(nativeEvent))}
-      >
+      <ScreenScrollView onScroll={({ nativeEvent }) => setProgress(getScrollProgress(nativeEvent))}>
         {children}
       </ScreenScrollView>
     </>

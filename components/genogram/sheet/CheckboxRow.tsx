@@ -1,4 +1,5 @@
 import { Pressable } from 'react-native';
+import { createCheckableProps } from '@/components/ui/createCheckableProps';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import uncheckedIcon from '@iconify-icons/mdi/checkbox-blank-outline';
@@ -8,9 +9,7 @@ type Props = { label: string; isChecked: boolean; onChange: (isChecked: boolean)
 
 export const CheckboxRow = ({ label, isChecked, onChange }: Props) => (
   <Pressable
-    role="checkbox"
-    aria-checked={isChecked}
-    onPress={() => onChange(!isChecked)}
+    {...createCheckableProps('checkbox', isChecked, () => onChange(!isChecked))}
     className="min-h-touch flex-row items-center gap-3 active:opacity-70"
   >
     <Icon icon={isChecked ? checkedIcon : uncheckedIcon} color={isChecked ? 'sea' : 'outline'} />

@@ -6,7 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { EMOTION_FAMILIES, EMOTIONS_BY_FAMILY } from '@leeward/domain';
 
 import { FAMILY_COLORS } from '../emotionAppearance';
-import { EmotionChip } from '../EmotionChip';
+
+import { EmotionChips } from './EmotionChips';
 
 type Props = { selectedNames: string[]; onToggle: (name: string) => void; onClose: () => void };
 
@@ -20,15 +21,7 @@ export const EmotionVocabularySheet = ({ selectedNames, onToggle, onClose }: Pro
             {t(`families.${family}`)}
           </Text>
           <View className="flex-row flex-wrap gap-x-2">
-            {EMOTIONS_BY_FAMILY[family].map((name) => (
-              <EmotionChip
-                key={name}
-                role="checkbox"
-                name={name}
-                isSelected={selectedNames.includes(name)}
-                onPress={onToggle}
-              />
-            ))}
+            <EmotionChips names={EMOTIONS_BY_FAMILY[family]} selectedNames={selectedNames} onToggle={onToggle} />
           </View>
         </View>
       ))}

@@ -5,7 +5,7 @@ import { selectionAsync } from 'expo-haptics';
 import { useField } from 'formik';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
+import { PageHeading } from '@/components/ui/PageHeading';
 import { RatingSlider } from '@/components/writing/RatingSlider';
 import plusIcon from '@iconify-icons/mdi/plus';
 import {
@@ -16,8 +16,8 @@ import {
 } from '@leeward/domain';
 
 import { getEmotionColor, getEmotionLabel } from '../emotionAppearance';
-import { EmotionChip } from '../EmotionChip';
 
+import { EmotionChips } from './EmotionChips';
 import { EmotionVocabularySheet } from './EmotionVocabularySheet';
 
 export const EmotionsField = ({ isNewEntry }: { isNewEntry: boolean }) => {
@@ -40,26 +40,12 @@ export const EmotionsField = ({ isNewEntry }: { isNewEntry: boolean }) => {
 
   return (
     <View className="gap-2">
-      <View>
-        <Text role="heading" aria-level={2} variant="title">
-          {t(isNewEntry ? 'editor.question' : 'editor.pastQuestion')}
-        </Text>
-        {isNewEntry && (
-          <Text variant="small" color="mist">
-            {t('editor.hint')}
-          </Text>
-        )}
-      </View>
+      <PageHeading
+        title={t(isNewEntry ? 'editor.question' : 'editor.pastQuestion')}
+        subtitle={isNewEntry ? t('editor.hint') : undefined}
+      />
       <View role="group" aria-label={t('fields.emotions')} className="flex-row flex-wrap gap-x-2">
-        {offeredNames.map((name) => (
-          <EmotionChip
-            key={name}
-            role="checkbox"
-            name={name}
-            isSelected={selectedNames.includes(name)}
-            onPress={toggleEmotion}
-          />
-        ))}
+        <EmotionChips names={offeredNames} selectedNames={selectedNames} onToggle={toggleEmotion} />
         <Chip icon={plusIcon} label={t('editor.moreEmotions')} onPress={() => setIsVocabularyOpen(true)} />
       </View>
       {emotions.length > 0 && (

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import moment from 'moment';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { DateTimeInput } from '@/components/ui/date-input/DateTimeInput';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { findEntryDateError } from '@leeward/domain';
-
-import { DateTimeInput } from './date-input/DateTimeInput';
 
 type Props = { initialDate: Date; onSelect: (date: Date) => void; onClose: () => void };
 
@@ -31,7 +30,13 @@ export const EntryDateSheet = ({ initialDate, onSelect, onClose }: Props) => {
         <Chip label={t('editor.now')} onPress={() => selectDate(now)} />
         <Chip label={t('yesterday')} onPress={() => selectDate(moment(now).subtract(1, 'day').toDate())} />
       </View>
-      <DateTimeInput value={date} maximumDate={now} onChange={setDate} />
+      <DateTimeInput
+        label={t('editor.dateAndTime')}
+        mode="datetime"
+        value={date}
+        maximumDate={now}
+        onChange={setDate}
+      />
       {errorCode && <Notice isError message={t(`errors.${errorCode}`)} />}
       <Button
         label={t('common:actions.done')}

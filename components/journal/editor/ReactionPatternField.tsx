@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { clsx } from 'clsx';
 import { useField } from 'formik';
+import { createCheckableProps } from '@/components/ui/createCheckableProps';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { applyOpacity, COLORS } from '@/constants/tokens';
 import checkIcon from '@iconify-icons/mdi/check';
 import { type Pattern, PATTERNS } from '@leeward/domain';
@@ -11,6 +14,7 @@ import { type Pattern, PATTERNS } from '@leeward/domain';
 export const ReactionPatternField = () => {
   const { t } = useTranslation(['journal', 'common']);
   const [{ value }, , { setValue }] = useField<Pattern | null>('reactionPattern');
+  const isLargeText = useIsLargeText();
 
   return (
     <View className="gap-1.5">
@@ -21,10 +25,11 @@ export const ReactionPatternField = () => {
           return (
             <Pressable
               key={pattern}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => void setValue(isSelected ? null : pattern)}
-              className="min-w-[7rem] grow basis-[40%] rounded-control border border-line bg-surface px-3.5 py-2 active:opacity-70"
+              {...createCheckableProps('radio', isSelected, () => void setValue(isSelected ? null : pattern))}
+              className={clsx(
+                'grow rounded-control border border-line bg-surface px-3.5 py-2 active:opacity-70',
+                isLargeText ? 'w-full' : 'basis-[40%]'
+              )}
               style={isSelected && { backgroundColor: applyOpacity(pattern, 0.14), borderColor: COLORS[pattern] }}
             >
               <View className="flex-row items-center justify-between">

@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
+import { RadioChips } from '@/components/ui/RadioGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { countEmotions, type JournalEntry } from '@leeward/domain';
 
-import { EmotionChip } from '../EmotionChip';
+import { getEmotionColor, getEmotionLabel } from '../emotionAppearance';
 
 type Props = {
   entries: JournalEntry[];
@@ -20,17 +19,14 @@ export const EmotionFilterSheet = ({ entries, selectedName, onSelect, onClose }:
   const emotionCounts = useMemo(() => countEmotions(entries), [entries]);
   return (
     <Sheet isOpen title={t('list.filterByEmotion')} onClose={onClose}>
-      <View role="radiogroup" aria-label={t('list.filterByEmotion')} className="flex-row flex-wrap gap-x-2">
-        <Chip
-          role="radio"
-          label={t('list.anyEmotion')}
-          isSelected={!selectedName}
-          onPress={() => onSelect(undefined)}
-        />
-        {emotionCounts.map(({ name }) => (
-          <EmotionChip key={name} role="radio" name={name} isSelected={name === selectedName} onPress={onSelect} />
-        ))}
-      </View>
+      <RadioChips
+        label={t('list.filterByEmotion')}
+        options={[undefined, ...emotionCounts.map(({ name }) => name)]}
+        value={selectedName}
+        getOptionLabel={(name) => (name ? getEmotionLabel(t, name) : t('list.anyEmotion'))}
+        getOptionColor={(name) => (name ? getEmotionColor(name) : 'sea')}
+        onChange={onSelect}
+      />
     </Sheet>
   );
 };

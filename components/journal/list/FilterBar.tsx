@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
+import type { ChipProps } from '@/components/ui/Chip';
+import { ChipBar } from '@/components/ui/ChipBar';
 import filterIcon from '@iconify-icons/mdi/filter-variant';
 import { PATTERNS } from '@leeward/domain';
 
@@ -19,32 +19,24 @@ export const FilterBar = ({ list: { entries, filter, updateFilter } }: { list: E
     updateFilter({ emotion });
   };
 
+  const emotionChip: ChipProps = {
+    icon: filterIcon,
+    label: filter.emotion ? getEmotionLabel(t, filter.emotion) : t('list.emotionFilter'),
+    isSelected: filter.emotion !== undefined,
+    selectedColor: filter.emotion ? getEmotionColor(filter.emotion) : undefined,
+    onPress: () => setIsSheetOpen(true)
+  };
+  const patternChips = PATTERNS.map<ChipProps>((pattern) => ({
+    role: 'checkbox',
+    label: t(`patterns.${pattern}`, { ns: 'common' }),
+    isSelected: pattern === filter.pattern,
+    selectedColor: pattern,
+    onPress: () => updateFilter({ pattern: pattern === filter.pattern ? undefined : pattern })
+  }));
+
   return (
-    <View role="group" aria-label={t('list.filters')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-5 py-1.5"
-      >
-        <Chip
-          icon={filterIcon}
-          label={filter.emotion ? getEmotionLabel(t, filter.emotion) : t('list.emotionFilter')}
-          isSelected={filter.emotion !== undefined}
-          selectedColor={filter.emotion ? getEmotionColor(filter.emotion) : undefined}
-          onPress={() => setIsSheetOpen(true)}
-        />
-        {PATTERNS.map((pattern) => (
-          <Chip
-            key={pattern}
-            role="checkbox"
-            label={t(`patterns.${pattern}`, { ns: 'common' })}
-            isSelected={pattern === filter.pattern}
-            selectedColor={pattern}
-            onPress={() => updateFilter({ pattern: pattern === filter.pattern ? undefined : pattern })}
-          />
-        ))}
-      </ScrollView>
+    <>
+      <ChipBar label={t('list.filters')} chips={[emotionChip, ...patternChips]} />
       {isSheetOpen && (
         <EmotionFilterSheet
           entries={entries}
@@ -53,6 +45,6 @@ export const FilterBar = ({ list: { entries, filter, updateFilter } }: { list: E
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 };

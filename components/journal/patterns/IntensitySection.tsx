@@ -26,7 +26,7 @@ const MeanIntensity = ({ period, valence }: Props & { valence: EmotionValence })
   if (meanIntensity === null) return null;
 
   return (
-    <View accessible className="min-w-[7rem] flex-1">
+    <View accessible className="min-w-[40%] max-w-full grow">
       <View className="flex-row items-center gap-1.5">
         <Icon
           icon={valence === 'pleasant' ? hollowPointIcon : filledPointIcon}

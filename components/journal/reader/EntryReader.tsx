@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { EarlierVersionsButton } from '@/components/sync/EarlierVersionsButton';
 import { Button } from '@/components/ui/Button';
+import { PageHeading } from '@/components/ui/PageHeading';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { DeleteRecordButton } from '@/components/writing/DeleteRecordButton';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useToday } from '@/hooks/useToday';
@@ -37,12 +36,7 @@ export const EntryReader = ({ entry: { id, data }, onEdit }: Props) => {
       }
       footer={<Button variant="secondary" icon={pencilIcon} label={t('common:actions.edit')} onPress={onEdit} />}
     >
-      <View>
-        <Text role="heading" aria-level={2} variant="title">
-          {formatEntryDay(data, today)}
-        </Text>
-        <Text color="mist">{formatEntryTime(data)}</Text>
-      </View>
+      <PageHeading title={formatEntryDay(data, today)} subtitle={formatEntryTime(data)} />
       {/* The page shows the stored record, so a restored version appears by itself. */}
       <EarlierVersionsButton kind="journalEntry" id={id} onRestore={() => undefined} />
       <EntryContent entry={data} />

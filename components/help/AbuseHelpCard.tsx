@@ -4,15 +4,16 @@ import { ListRow } from '@/components/ui/ListRow';
 import shieldIcon from '@iconify-icons/mdi/shield-outline';
 import { useNavigation } from '@react-navigation/native';
 
-export const SafetyNote = () => {
-  const { t } = useTranslation('compass');
+/** Shown with each relationship exercise, none of which suits a relationship with fear or control. */
+export const AbuseHelpCard = () => {
+  const { t } = useTranslation('help');
   const navigation = useNavigation();
   return (
     <ListGroup>
       <ListRow
         icon={shieldIcon}
-        title={t('safety.title')}
-        subtitle={t('safety.text')}
+        title={t('abuse.title')}
+        subtitle={t('abuse.summary')}
         onPress={() => navigation.navigate('Help')}
       />
     </ListGroup>

@@ -5,9 +5,9 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import type { DateTimeInputProps } from './types';
 
 /** iOS. The wheels fit the smallest phone; the inline calendar needs more than its width. */
-export const DateTimeInput = ({ value, maximumDate, onChange }: DateTimeInputProps) => (
+export const DateTimeInput = ({ mode, value, maximumDate, onChange }: DateTimeInputProps) => (
   <DateTimePicker
-    mode="datetime"
+    mode={mode}
     display="spinner"
     themeVariant="dark"
     textColor={COLORS.ink}
