@@ -5,7 +5,7 @@
     en: Two raised voices
     es: Dos voces que suben
   text:
-    en: Each of you gets louder in order to be heard, and hears the other's volume as an attack. Within minutes you are arguing about the argument, and the first subject is lost.
+    en: Each of you gets louder in order to be heard, and hears the other’s volume as an attack. Within minutes you are arguing about the argument, and the first subject is lost.
     es: Cada cual sube la voz para que se le escuche, y oye el volumen ajeno como un ataque. En minutos la discusión trata de la discusión, y el tema inicial se pierde.
 - patternA: fight
   patternB: fight
@@ -32,7 +32,7 @@
     en: When you are both talking at once
     es: Cuando las voces se pisan
   text:
-    en: We both care about this. You go first, and I'll tell you what I heard before I answer.
+    en: We both care about this. You go first, and I’ll tell you what I heard before I answer.
     es: Esto nos importa a ti y a mí. Empieza tú, y antes de responder te digo lo que entendí.
 - patternA: fight
   patternB: flight
@@ -50,7 +50,7 @@
     en: Ask for a time, then let them go
     es: Pide una hora y deja que se vaya
   text:
-    en: Agree when you will talk, then don't follow, in person or by message. Write down your main point so that you can stop rehearsing it.
+    en: Agree when you will talk, then don’t follow, in person or by message. Write down your main point so that you can stop rehearsing it.
     es: Acuerda cuándo hablar y no vayas detrás, ni en persona ni con mensajes. Anota tu idea principal para poder dejar de ensayarla.
 - patternA: fight
   patternB: flight
@@ -68,7 +68,7 @@
     en: When they head for the door
     es: Cuando va hacia la puerta
   text:
-    en: Take a break, I won't come after you. It would help me to know when we can pick this up.
+    en: Take a break, I won’t come after you. It would help me to know when we can pick this up.
     es: Tómate un rato, no voy a ir detrás. Me ayudaría saber cuándo podemos retomarlo.
 - patternA: fight
   patternB: freeze
@@ -104,7 +104,7 @@
     en: When they go silent
     es: Cuando se queda en silencio
   text:
-    en: I came in too strong. I want to hear you, and it doesn't have to be right now.
+    en: I came in too strong. I want to hear you, and it doesn’t have to be right now.
     es: Empecé con demasiada fuerza. Quiero escucharte, y no tiene que ser ahora mismo.
 - patternA: fight
   patternB: fawn
@@ -140,7 +140,7 @@
     en: When they agree straight away
     es: Cuando acepta de inmediato
   text:
-    en: You and I are fine even if you say no. Which part of this doesn't work for you?
+    en: You and I are fine even if you say no. Which part of this doesn’t work for you?
     es: Tú y yo estamos bien aunque digas que no. ¿Qué parte de esto no te convence?
 - patternA: flight
   patternB: fight
@@ -164,7 +164,7 @@
   patternB: fight
   kind: partner
   title:
-    en: A sign that it won't be buried
+    en: A sign that it won’t be buried
     es: Una señal de que no se enterrará
   text:
     en: Much of their heat may be fear that the subject will vanish. Naming the issue in one sentence before you go shows that you are taking it with you.
@@ -176,7 +176,7 @@
     en: Before you step out
     es: Antes de salir
   text:
-    en: This matters to me and I'm too wound up to do it well. I'll be back in half an hour to carry on.
+    en: This matters to me and I’m too wound up to do it well. I’ll be back in half an hour to carry on.
     es: Esto me importa y con estos nervios no lo voy a hacer bien. Vuelvo en media hora y seguimos.
 - patternA: flight
   patternB: flight
@@ -194,7 +194,7 @@
     en: Be the one who names it
     es: Nómbralo tú
   text:
-    en: The right moment won't turn up, because you are both good at missing it. Choose the smallest avoided subject and suggest a day and a time.
+    en: The right moment won’t turn up, because you are both good at missing it. Choose the smallest avoided subject and suggest a day and a time.
     es: El momento adecuado no va a aparecer, porque a las dos partes se les da bien esquivarlo. Elige el tema pendiente más pequeño y propón día y hora.
 - patternA: flight
   patternB: flight
@@ -212,7 +212,7 @@
     en: When it has gone unsaid for days
     es: Cuando lleva días sin decirse
   text:
-    en: I think we've both been stepping around something. Shall we give it ten minutes on a walk, and then stop?
+    en: I think we’ve both been stepping around something. Shall we give it ten minutes on a walk, and then stop?
     es: Creo que llevamos días rodeando un tema. ¿Le damos diez minutos mientras caminamos, y luego lo dejamos?
 - patternA: flight
   patternB: freeze
@@ -221,7 +221,7 @@
     en: One hurries off, one stays behind
     es: Alguien se aleja, alguien se queda
   text:
-    en: They go quiet, and you take the gap as your chance to move on. By the time their words arrive you are three tasks away, and each of you thinks that the other didn't want to talk.
+    en: They go quiet, and you take the gap as your chance to move on. By the time their words arrive you are three tasks away, and each of you thinks that the other didn’t want to talk.
     es: Se queda en silencio y tú aprovechas el hueco para pasar a otra cosa. Cuando le llegan las palabras ya vas tres tareas más allá, y cada cual cree que la otra parte no quería hablar.
 - patternA: flight
   patternB: freeze
@@ -248,7 +248,7 @@
     en: When the silence makes you restless
     es: Cuando el silencio te inquieta
   text:
-    en: I've got the urge to go and do something, but I'd rather stay with you. Take your time.
+    en: I’ve got the urge to go and do something, but I’d rather stay with you. Take your time.
     es: Me dan ganas de ponerme a hacer algo, pero prefiero quedarme contigo. Tómate tu tiempo.
 - patternA: flight
   patternB: fawn
@@ -263,10 +263,10 @@
   patternB: fawn
   kind: self
   title:
-    en: Don't take the easy exit
+    en: Don’t take the easy exit
     es: No tomes la salida fácil
   text:
-    en: When they say it doesn't matter, you will want to believe it. Ask a second time, and stay for the answer.
+    en: When they say it doesn’t matter, you will want to believe it. Ask a second time, and stay for the answer.
     es: Cuando diga que no importa, vas a querer creerle. Pregunta una segunda vez y quédate a oír la respuesta.
 - patternA: flight
   patternB: fawn
@@ -284,7 +284,7 @@
     en: When you need some space
     es: Cuando necesitas espacio
   text:
-    en: I need an hour to myself, and there's nothing you have to fix. Afterwards I'd like to hear how this was for you.
+    en: I need an hour to myself, and there’s nothing you have to fix. Afterwards I’d like to hear how this was for you.
     es: Necesito una hora a solas, y no hay nada que tengas que arreglar. Después me gustaría saber cómo lo viviste tú.
 - patternA: freeze
   patternB: fight
@@ -311,7 +311,7 @@
     en: Evidence that you are still there
     es: Una prueba de que sigues ahí
   text:
-    en: They can't see how much is going on inside you. A nod or three words tells them that they are not talking to nobody, and it does not mean that you agree.
+    en: They can’t see how much is going on inside you. A nod or three words tells them that they are not talking to nobody, and it does not mean that you agree.
     es: No puede ver todo lo que pasa dentro de ti. Un gesto o tres palabras le dicen que no le habla al vacío, y no significan que le des la razón.
 - patternA: freeze
   patternB: fight
@@ -320,7 +320,7 @@
     en: When your mind goes blank
     es: Cuando te quedas en blanco
   text:
-    en: I'm not ignoring you, I've gone blank. If we go slower and quieter, I can answer.
+    en: I’m not ignoring you, I’ve gone blank. If we go slower and quieter, I can answer.
     es: No te estoy ignorando, me quedé en blanco. Si vamos más despacio y más bajo, podré responder.
 - patternA: freeze
   patternB: flight
@@ -329,7 +329,7 @@
     en: The answer that arrives too late
     es: La respuesta que llega tarde
   text:
-    en: You need time to find words, and they can't bear the wait. They change the subject or leave just as you are getting ready, so you put it away again unsaid.
+    en: You need time to find words, and they can’t bear the wait. They change the subject or leave just as you are getting ready, so you put it away again unsaid.
     es: Necesitas tiempo para encontrar las palabras, y la otra persona no soporta la espera. Cambia de tema o se va justo cuando ibas a hablar, y vuelves a guardártelo.
 - patternA: freeze
   patternB: flight
@@ -356,7 +356,7 @@
     en: When they have already moved on
     es: Cuando ya pasó a otra cosa
   text:
-    en: I've found the words for earlier. It's only one thing, and I can tell you while we walk.
+    en: I’ve found the words for earlier. It’s only one thing, and I can tell you while we walk.
     es: Ya encontré las palabras para lo de antes. Es una sola cosa, y puedo contártela mientras caminamos.
 - patternA: freeze
   patternB: freeze
@@ -374,7 +374,7 @@
     en: Move before you speak
     es: Muévete antes de hablar
   text:
-    en: You don't need the right opening. Stand up, open a window, bring two glasses of water. A small action often loosens things enough for a first word.
+    en: You don’t need the right opening. Stand up, open a window, bring two glasses of water. A small action often loosens things enough for a first word.
     es: No necesitas la frase perfecta. Levántate, abre una ventana, trae dos vasos de agua. Una acción pequeña suele aflojar lo suficiente para una primera palabra.
 - patternA: freeze
   patternB: freeze
@@ -392,7 +392,7 @@
     en: When nobody has spoken for a while
     es: Cuando nadie habla desde hace rato
   text:
-    en: I don't know how to start either. Can I sit with you until one of us does?
+    en: I don’t know how to start either. Can I sit with you until one of us does?
     es: Yo tampoco sé cómo empezar. ¿Puedo sentarme contigo hasta que nos salga algo?
 - patternA: freeze
   patternB: fawn
@@ -428,7 +428,7 @@
     en: When they keep saying sorry
     es: Cuando no deja de disculparse
   text:
-    en: I go quiet when it's all a bit much. I still care about you, and you don't need to make it better.
+    en: I go quiet when it’s all a bit much. I still care about you, and you don’t need to make it better.
     es: Me callo cuando todo me supera. Me sigues importando, y no hace falta que lo arregles.
 - patternA: fawn
   patternB: fight
@@ -446,7 +446,7 @@
     en: Put a night before your yes
     es: Deja una noche antes del sí
   text:
-    en: You don't have to out-argue them. Just don't agree while voices are raised. Later, say what you want in one sentence, and repeat it without adding reasons.
+    en: You don’t have to out-argue them. Just don’t agree while voices are raised. Later, say what you want in one sentence, and repeat it without adding reasons.
     es: No tienes que ganarle el debate. Basta con no aceptar nada mientras haya gritos. Después, di lo que quieres en una frase y repítela sin añadir motivos.
 - patternA: fawn
   patternB: fight
@@ -464,7 +464,7 @@
     en: When you are about to give in
     es: Cuando estás a punto de ceder
   text:
-    en: If I agree now, it will only be to end the argument. I'll give you a real answer tomorrow.
+    en: If I agree now, it will only be to end the argument. I’ll give you a real answer tomorrow.
     es: Si acepto ahora, será solo para terminar la discusión. Mañana te doy una respuesta de verdad.
 - patternA: fawn
   patternB: flight
@@ -473,7 +473,7 @@
     en: One reaches, one slips away
     es: Alguien se acerca, alguien se escapa
   text:
-    en: You sense them drifting and become extra helpful, checking that all is well. They feel watched and get busier. You tell them it's fine, and what you needed never comes up.
+    en: You sense them drifting and become extra helpful, checking that all is well. They feel watched and get busier. You tell them it’s fine, and what you needed never comes up.
     es: Notas que se aleja y te vuelcas en ayudar y en preguntar si todo va bien. Eso le agobia y se ocupa aún más. Le dices que no pasa nada, y lo que necesitabas nunca sale.
 - patternA: fawn
   patternB: flight
@@ -497,7 +497,7 @@
   patternB: flight
   kind: phrase
   title:
-    en: When you are tempted to say it's fine
+    en: When you are tempted to say it’s fine
     es: Cuando ibas a decir que no pasa nada
   text:
     en: Have your evening. There is something I need to talk about too, so can we take fifteen minutes tomorrow?
@@ -518,7 +518,7 @@
     en: Leave the gap empty
     es: Deja el hueco vacío
   text:
-    en: Before you apologise, ask yourself whether you know what for. If you don't, feel your feet on the floor and let five breaths pass without offering anything.
+    en: Before you apologise, ask yourself whether you know what for. If you don’t, feel your feet on the floor and let five breaths pass without offering anything.
     es: Antes de pedir perdón, pregúntate si sabes por qué. Si no lo sabes, nota los pies en el suelo y deja pasar cinco respiraciones sin ofrecer nada.
 - patternA: fawn
   patternB: freeze
@@ -536,7 +536,7 @@
     en: When you want to fill the quiet
     es: Cuando quieres llenar el silencio
   text:
-    en: I'm going to stop guessing. I'll be right here, and I'd like to hear it your way when you're ready.
+    en: I’m going to stop guessing. I’ll be right here, and I’d like to hear it your way when you’re ready.
     es: Voy a dejar de adivinar. Estaré aquí, y me gustaría oírlo a tu manera cuando puedas.
 - patternA: fawn
   patternB: fawn
@@ -569,8 +569,8 @@
   patternB: fawn
   kind: phrase
   title:
-    en: When you both say you don't mind
+    en: When you both say you don’t mind
     es: Cuando a todo el mundo le da igual
   text:
-    en: I think we're both being polite. I'll say what I really want if you will, and it's fine if they don't match.
+    en: I think we’re both being polite. I’ll say what I really want if you will, and it’s fine if they don’t match.
     es: Creo que nos está ganando la cortesía. Yo digo lo que quiero de verdad si tú también, y no pasa nada si no coincide.

@@ -44,7 +44,7 @@
     es: ¿Qué temías hace un año por estas fechas?
 - id: card-012
   text:
-    en: Some of today's list belongs to next week.
+    en: Some of today’s list belongs to next week.
     es: Parte de la lista de hoy es de la semana que viene.
 - id: card-013
   text:
@@ -76,11 +76,11 @@
     es: La rabia sabe encontrar el problema. Que el correo lo escriba alguien más tranquilo.
 - id: card-020
   text:
-    en: “I don't know yet” is an accurate report.
+    en: “I don’t know yet” is an accurate report.
     es: «Todavía no lo sé» es un informe exacto.
 - id: card-021
   text:
-    en: You needn't finish being sad before you go for a walk.
+    en: You needn’t finish being sad before you go for a walk.
     es: No hace falta terminar de estar triste para salir a caminar.
 - id: card-022
   text:
@@ -92,7 +92,7 @@
     es: Deja una cosa en «así está bien» y mira quién lo nota.
 - id: card-024
   text:
-    en: When you leave the room, say when you'll be back.
+    en: When you leave the room, say when you’ll be back.
     es: Cuando salgas de la habitación, di cuándo vas a volver.
 - id: card-025
   text:
@@ -132,7 +132,7 @@
     es: ¿Urgente para quién?
 - id: card-034
   text:
-    en: Your body may get the news that it's over a day after you do.
+    en: Your body may get the news that it’s over a day after you do.
     es: Puede que tu cuerpo se entere un día después que tú de que ya pasó.
 - id: card-035
   text:
@@ -176,7 +176,7 @@
     es: El rencor suele marcar el sitio donde se enterró un no.
 - id: card-045
   text:
-    en: Write it down. Paper doesn't lie awake.
+    en: Write it down. Paper doesn’t lie awake.
     es: Escríbelo. El papel no se desvela.
 - id: card-046
   text:
@@ -216,7 +216,7 @@
     es: El cansancio imita muy bien al fracaso.
 - id: card-055
   text:
-    en: Keep your grandmother's recipe. You can leave her way of worrying.
+    en: Keep your grandmother’s recipe. You can leave her way of worrying.
     es: Quédate con la receta de tu abuela. Su forma de preocuparse puedes dejarla.
 - id: card-056
   text:
@@ -276,11 +276,11 @@
     es: ¿Qué dejarías de hacer si tuvieras gripe? ¿Podrías dejarlo de todos modos?
 - id: card-070
   text:
-    en: People can't make room for a need they have never been told about.
+    en: People can’t make room for a need they have never been told about.
     es: Nadie puede hacerle sitio a una necesidad de la que no sabe nada.
 - id: card-071
   text:
-    en: The old habit came back because it knows the way. It needn't stay for dinner.
+    en: The old habit came back because it knows the way. It needn’t stay for dinner.
     es: El viejo hábito volvió porque conoce el camino. No tiene por qué quedarse a cenar.
 - id: card-072
   text:
@@ -304,7 +304,7 @@
     es: Puedes tener una afición que se te siga dando mal.
 - id: card-077
   text:
-    en: Tomorrow's problem will be met by someone who has had breakfast.
+    en: Tomorrow’s problem will be met by someone who has had breakfast.
     es: Del problema de mañana se ocupará alguien que ya habrá desayunado.
 - id: card-078
   text:
@@ -348,7 +348,7 @@
     es: Cuéntale a alguien la versión sin terminar.
 - id: card-088
   text:
-    en: The thing you didn't say in anger today will appear on no list. It counts.
+    en: The thing you didn’t say in anger today will appear on no list. It counts.
     es: Lo que hoy no dijiste con rabia no saldrá en ninguna lista. Y cuenta.
 - id: card-089
   text:
@@ -376,7 +376,7 @@
     es: Un café servido sin decir nada puede ser una disculpa. Puedes aceptarlo.
 - id: card-095
   text:
-    en: "Give the worry an appointment: six o'clock, ten minutes, bring a pen."
+    en: 'Give the worry an appointment: six o’clock, ten minutes, bring a pen.'
     es: 'Dale cita a la preocupación: a las seis, diez minutos, con papel y lápiz.'
 - id: card-096
   text:
@@ -444,7 +444,7 @@
     es: ¿Qué edad sientes que tienes en esta discusión?
 - id: card-112
   text:
-    en: At the end of the list, add what you did that wasn't on it.
+    en: At the end of the list, add what you did that wasn’t on it.
     es: Al final de la lista, añade lo que hiciste y no estaba en ella.
 - id: card-113
   text:
@@ -464,7 +464,7 @@
     es: Ponle un nombre más exacto. Puede que «estrés» resulte ser «decepción».
 - id: card-117
   text:
-    en: The plan was made by someone who didn't know about today. Amend it.
+    en: The plan was made by someone who didn’t know about today. Amend it.
     es: El plan lo hizo alguien que no sabía cómo vendría el día. Corrígelo.
 - id: card-118
   text:

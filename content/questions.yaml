@@ -1,7 +1,7 @@
 - id: flight-1
   dimension: flight
   text:
-    en: When something worries me, I keep busy so that I don't have to think about it.
+    en: When something worries me, I keep busy so that I don’t have to think about it.
     es: Cuando algo me preocupa, me lleno de tareas para no pensar en ello.
 - id: strength-humour
   dimension: strength_humour
@@ -56,7 +56,7 @@
 - id: trigger-uncertainty
   dimension: trigger_uncertainty
   text:
-    en: I find it hard to settle when I don't know how something will turn out.
+    en: I find it hard to settle when I don’t know how something will turn out.
     es: Me cuesta estar en calma cuando no sé cómo va a salir algo.
 - id: freeze-2
   dimension: freeze
@@ -141,7 +141,7 @@
 - id: fawn-4
   dimension: fawn
   text:
-    en: I go along with opinions I don't share to keep the peace.
+    en: I go along with opinions I don’t share to keep the peace.
     es: Doy la razón aunque no esté de acuerdo, con tal de mantener la paz.
 - id: strength-connection
   dimension: strength_connection

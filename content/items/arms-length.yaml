@@ -1,6 +1,6 @@
 type: regulation
 title:
-  en: A thought at arm's length
+  en: A thought at arm’s length
   es: Un pensamiento a distancia
 description:
   en: Take one sticky thought and move it back, a few words at a time, until you can see around it.

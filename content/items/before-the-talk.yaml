@@ -16,7 +16,7 @@ script:
       es: Tienes una conversación por delante. Si sientes nervios, quizá sea porque hay algo en ella que te importa.
   - pause: 2
   - say:
-      en: One thing first. If you are afraid this person could hurt you, you don't have to do this, and it is right to get help.
+      en: One thing first. If you are afraid this person could hurt you, you don’t have to do this, and it is right to get help.
       es: Antes que nada, si temes que esa persona pueda hacerte daño, no tienes por qué hacerlo, y está bien pedir ayuda.
   - pause: 2
   - say:
@@ -53,7 +53,7 @@ script:
       es: Aquí tienes un poco de silencio para probar tu primera frase.
   - pause: 15
   - say:
-      en: The other person will bring a side that you can't see yet. What could you ask, and really want to know?
+      en: The other person will bring a side that you can’t see yet. What could you ask, and really want to know?
       es: La otra persona traerá una parte que aún no ves. ¿Qué podrías preguntarle, con ganas de saberlo de verdad?
   - pause: 11
   - say:

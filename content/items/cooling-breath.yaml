@@ -3,7 +3,7 @@ title:
   en: Cooling breath
   es: Respiración refrescante
 description:
-  en: Sip cool air through your lips and let warm air out through your nose. For the moments before you say something you can't take back.
+  en: Sip cool air through your lips and let warm air out through your nose. For the moments before you say something you can’t take back.
   es: Sorbe aire fresco entre los labios y suelta el aire tibio por la nariz. Para antes de decir algo que no tenga vuelta atrás.
 isPremium: false
 firstAidNeeds: [anger]

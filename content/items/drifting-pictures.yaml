@@ -18,7 +18,7 @@ script:
       es: Cerca del sueño, la mente hace lo contrario. Vaga entre pequeñas imágenes sueltas que no tienen nada que ver entre sí.
   - pause: 2
   - say:
-      en: I will offer you some. A blurry glimpse is enough, and any that you don't like can float past.
+      en: I will offer you some. A blurry glimpse is enough, and any that you don’t like can float past.
       es: Voy a ofrecerte algunas. Basta con entreverlas, y las que no te gusten pueden pasar de largo.
   - pause: 4
   - say:

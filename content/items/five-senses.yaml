@@ -16,7 +16,7 @@ script:
       es: La preocupación casi siempre habla de después. Los sentidos solo conocen el ahora, así que vamos a pedirles ayuda.
   - pause: 1
   - say:
-      en: You don't have to feel calm to do this. And if one sense is hard for you, any other can take its turn.
+      en: You don’t have to feel calm to do this. And if one sense is hard for you, any other can take its turn.
       es: No necesitas sentir calma para hacerlo. Y si un sentido te resulta difícil, otro puede ocupar su lugar.
   - pause: 2
   - say:

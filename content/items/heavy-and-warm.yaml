@@ -3,7 +3,7 @@ title:
   en: Heavy and warm
   es: Peso y calor
 description:
-  en: Slow, repeated phrases of weight and warmth for a body that won't settle in bed. It fades into silence.
+  en: Slow, repeated phrases of weight and warmth for a body that won’t settle in bed. It fades into silence.
   es: Frases lentas y repetidas de peso y calor para un cuerpo que no se aquieta en la cama. Termina en silencio.
 isPremium: false
 firstAidNeeds: [insomnia]
@@ -11,7 +11,7 @@ isSleepItem: true
 isBundled: true
 script:
   - say:
-      en: It is late, and you are still awake. We won't chase sleep. We can just make it more comfortable to lie here.
+      en: It is late, and you are still awake. We won’t chase sleep. We can just make it more comfortable to lie here.
       es: Es tarde y el sueño no llega. No vamos a perseguirlo. Solo haremos más cómodo estar aquí.
   - pause: 3
   - say:

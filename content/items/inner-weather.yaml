@@ -31,7 +31,7 @@ script:
       es: Y en el sur, el estómago. ¿Apretado, hueco, revuelto, en calma?
   - pause: 11
   - say:
-      en: If you can't feel much at all, that is fog. Fog is real weather, and it goes in the report.
+      en: If you can’t feel much at all, that is fog. Fog is real weather, and it goes in the report.
       es: Si apenas sientes nada, eso es niebla. La niebla también es tiempo, y va en el parte.
   - pause: 5
   - say:

@@ -65,7 +65,7 @@ script:
         es: Tu lado de la cerca
       animation: holding-boundary
   - say:
-      en: A boundary is about what you will do. It is not a rule for someone else's garden.
+      en: A boundary is about what you will do. It is not a rule for someone else’s garden.
       es: Un límite habla de lo que harás tú. No es una norma para el jardín de otra persona.
   - say:
       en: Please do not shout, is a request. They may say yes, or no.

@@ -21,7 +21,7 @@ script:
       en: The subject changes. One day it is money. Another day it is the dishes, or who forgot to call.
       es: El tema cambia. Un día es el dinero. Otro día son los platos, o quién se olvidó de llamar.
   - say:
-      en: But the shape stays the same. You could almost say each other's lines.
+      en: But the shape stays the same. You could almost say each other’s lines.
       es: Pero la forma es siempre la misma. Casi podrías recitar las frases de la otra persona.
   - say:
       en: We will call that shape your loop.

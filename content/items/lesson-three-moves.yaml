@@ -20,7 +20,7 @@ script:
       en: They cannot see inside your head. They only know what comes back to them.
       es: Nadie ve lo que pasa en tu cabeza. Solo sabe lo que le devuelves.
   - say:
-      en: Suppose your sister says, I did everything for Dad's birthday, and nobody even asked how it was going.
+      en: Suppose your sister says, I did everything for Dad’s birthday, and nobody even asked how it was going.
       es: 'Imagina que tu hermana dice: «Organicé todo el cumpleaños de papá y nadie me preguntó cómo iba».'
   - say:
       en: Notice what you want to say. Perhaps, you should have told me. Or, I did bring the cake.

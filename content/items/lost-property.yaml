@@ -37,11 +37,11 @@ script:
       es: Tenemos el paraguas, dijo. ¿Se va a llevar también lo demás?
   - pause: 2
   - say:
-      en: I don't think I have lost anything else, said Thomas.
+      en: I don’t think I have lost anything else, said Thomas.
       es: Creo que no he perdido nada más, dijo Tomás.
   - pause: 2
   - say:
-      en: No, she said. People don't. And she lifted the flap in the counter.
+      en: No, she said. People don’t. And she lifted the flap in the counter.
       es: No, dijo ella. Nadie lo cree. Y levantó la tapa del mostrador.
   - pause: 4
   - say:

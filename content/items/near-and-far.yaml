@@ -10,7 +10,7 @@ patternTags: [flight, fight]
 triggerTags: [uncertainty, not_being_heard]
 script:
   - say:
-      en: You don't need a quiet place for this. Traffic, pipes and other people are all part of the band.
+      en: You don’t need a quiet place for this. Traffic, pipes and other people are all part of the band.
       es: No necesitas un lugar silencioso. El tráfico, las tuberías y la gente forman parte de la orquesta.
   - pause: 2
   - say:
@@ -46,7 +46,7 @@ script:
       es: Durante un rato, puedes seguir los finales. El momento exacto en que un sonido deja de estar.
   - pause: 23
   - say:
-      en: And now no circles, and no searching. You can't know what will come next, and your ears don't need to.
+      en: And now no circles, and no searching. You can’t know what will come next, and your ears don’t need to.
       es: Y ahora, sin círculos y sin buscar. No puedes saber qué vendrá, y a tus oídos no les hace falta.
   - pause: 25
   - say:

@@ -23,7 +23,7 @@ script:
       es: Puedes imaginar un estante al otro lado del cuarto. De madera gruesa y sencilla, con unos frascos vacíos.
   - pause: 6
   - say:
-      en: Which thought is the loudest tonight? We don't need its whole story. Only a name short enough for a label.
+      en: Which thought is the loudest tonight? We don’t need its whole story. Only a name short enough for a label.
       es: ¿Qué pensamiento suena más fuerte esta noche? No hace falta toda su historia. Solo un nombre que quepa en una etiqueta.
   - pause: 9
   - say:

@@ -15,7 +15,7 @@ script:
       es: Al principio, parar puede sentar peor que correr. El cuerpo se sienta, y por dentro todo sigue en marcha.
   - pause: 2
   - say:
-      en: You don't have to be still for this. A foot can jiggle. I am watching the time, so you don't need to.
+      en: You don’t have to be still for this. A foot can jiggle. I am watching the time, so you don’t need to.
       es: No hace falta quedarse inmóvil. Un pie puede seguir moviéndose. Yo miro el reloj, para que tú no tengas que hacerlo.
   - pause: 5
   - say:

@@ -40,7 +40,7 @@ script:
       es: Otras quizá se equivocaron de tienda. Le tocan a otra persona, o nadie puede resolverlas hoy. También pueden irse.
   - pause: 8
   - say:
-      en: From those that are left, which one will you see first? If you can't tell, the easiest will do.
+      en: From those that are left, which one will you see first? If you can’t tell, the easiest will do.
       es: De las que quedan, ¿cuál atenderás primero? Si no lo sabes, sirve la más fácil.
   - pause: 9
   - say:

@@ -11,7 +11,7 @@ patternTags: [fight]
 triggerTags: [conflict, not_being_heard]
 script:
   - say:
-      en: Your arms may be ready for a struggle that you don't want to have. A wall can take that, and nobody gets hurt.
+      en: Your arms may be ready for a struggle that you don’t want to have. A wall can take that, and nobody gets hurt.
       es: Puede que tus brazos estén listos para una pelea que no quieres tener. Una pared lo aguanta, y nadie sale herido.
   - pause: 1
   - say:

@@ -3,7 +3,7 @@ title:
   en: Sound cloth
   es: Tela sana
 description:
-  en: In a mender's stall in a covered market, a woman learns where a repair begins. A story about two sisters and a long silence.
+  en: In a mender’s stall in a covered market, a woman learns where a repair begins. A story about two sisters and a long silence.
   es: En el puesto de un zurcidor, una mujer aprende por dónde empieza un arreglo. Una historia sobre dos hermanas y un largo silencio.
 isPremium: true
 isSleepItem: true
@@ -65,7 +65,7 @@ script:
       es: Ana clavó la aguja en el borde mismo del agujero, y empezó a tirar para juntar los dos lados.
   - pause: 2
   - say:
-      en: Everyone tries that, he said. They want it shut by supper. But the edge is the sorest part. It can't hold anything yet.
+      en: Everyone tries that, he said. They want it shut by supper. But the edge is the sorest part. It can’t hold anything yet.
       es: Todo el mundo lo intenta, dijo él. Lo quieren cerrado para la cena. Pero el borde es lo más dolido. Todavía no aguanta nada.
   - pause: 3
   - say:

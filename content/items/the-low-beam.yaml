@@ -3,13 +3,13 @@ title:
   en: The low beam
   es: La viga baja
 description:
-  en: Everyone in Leo's family ducks in doorways, and nobody knows why. A winter journey to the place where a habit began.
+  en: Everyone in Leo’s family ducks in doorways, and nobody knows why. A winter journey to the place where a habit began.
   es: En la familia de Leo todos agachan la cabeza al cruzar una puerta, y nadie sabe por qué. Un viaje de invierno al lugar donde nació una costumbre.
 isPremium: true
 isSleepItem: true
 script:
   - say:
-      en: Everyone in Leo's family ducked when they came into a kitchen.
+      en: Everyone in Leo’s family ducked when they came into a kitchen.
       es: En la familia de Leo, todos agachaban la cabeza al entrar en una cocina.
   - pause: 3
   - say:
@@ -105,7 +105,7 @@ script:
       es: Luego tu abuela se fue a la ciudad. Como no podía llevarse la viga, se llevó el gesto.
   - pause: 4
   - say:
-      en: The stove ticked. A grey cat came out from behind it, and chose Leo's knees.
+      en: The stove ticked. A grey cat came out from behind it, and chose Leo’s knees.
       es: La estufa crujía bajito. Un gato gris salió de detrás y eligió las rodillas de Leo.
   - pause: 3
   - say:
@@ -129,7 +129,7 @@ script:
       es: Ah, yo no me lo quitaría, dijo Nora. En el mundo hay vigas bajas. Es útil saber hacerlo.
   - pause: 3
   - say:
-      en: When I go down to the village, I duck at the baker's, like a hen. Then I put my hand up, and feel how much room there is.
+      en: When I go down to the village, I duck at the baker’s, like a hen. Then I put my hand up, and feel how much room there is.
       es: Cuando bajo al pueblo, me agacho en la panadería, como una gallina. Luego levanto la mano y compruebo cuánto espacio hay.
   - pause: 2
   - say:

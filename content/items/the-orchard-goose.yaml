@@ -9,7 +9,7 @@ isPremium: false
 isSleepItem: true
 script:
   - say:
-      en: When Clara's uncle moved to the coast, he left her a stone cottage, forty pear trees, and a goose.
+      en: When Clara’s uncle moved to the coast, he left her a stone cottage, forty pear trees, and a goose.
       es: Cuando el tío de Clara se mudó a la costa, le dejó una casita de piedra, cuarenta perales y una gansa.
   - pause: 3
   - say:
@@ -81,7 +81,7 @@ script:
       es: Se salvaron todas las gallinas. Fue la gran noche de su vida.
   - pause: 3
   - say:
-      en: When was that? Clara asked. Eleven years ago, said Martin. He mended the gate the next day. But I don't suppose anyone told her.
+      en: When was that? Clara asked. Eleven years ago, said Martin. He mended the gate the next day. But I don’t suppose anyone told her.
       es: ¿Cuándo fue eso?, preguntó Clara. Hace once años, dijo Martín. Arregló la puerta al día siguiente. Pero no creo que nadie se lo dijera a ella.
   - pause: 4
   - say:

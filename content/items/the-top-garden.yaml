@@ -21,7 +21,7 @@ script:
       es: Quien tenía la huerta de arriba cuidaba las compuertas. Era la costumbre, y desde hacía nueve años le tocaba a Rosa.
   - pause: 3
   - say:
-      en: The rule was simple. Twelve gardens, twelve hours, from the bottom to the top. The keeper's own hour came last, at dusk.
+      en: The rule was simple. Twelve gardens, twelve hours, from the bottom to the top. The keeper’s own hour came last, at dusk.
       es: La regla era sencilla. Doce huertas, doce horas, de abajo arriba. La hora de la encargada era la última, al anochecer.
   - pause: 3
   - say:
@@ -29,7 +29,7 @@ script:
       es: Rosa hacía bien su trabajo. Sabía desde lejos cuándo una planta tenía sed, o cuándo un vecino estaba a punto de pedir algo.
   - pause: 3
   - say:
-      en: It began with the miller's melons. They needed just a little longer, one hot week. Take some of my hour, said Rosa. I have plenty.
+      en: It began with the miller’s melons. They needed just a little longer, one hot week. Take some of my hour, said Rosa. I have plenty.
       es: Empezó con los melones del molinero. Necesitaban un poco más, una semana de calor. Toma de mi hora, dijo Rosa. A mí me sobra.
   - pause: 3
   - say:
@@ -81,7 +81,7 @@ script:
       es: Pedro lo pensó. En enero llueve, dijo, y nadie necesita la acequia. ¿Acaso te cerramos la puerta en enero?
   - pause: 3
   - say:
-      en: Rosa remembered January. It was mostly card games, and other people's kitchens. No, she said.
+      en: Rosa remembered January. It was mostly card games, and other people’s kitchens. No, she said.
       es: Rosa se acordó de enero. Era, sobre todo, partidas de cartas y cocinas ajenas. No, dijo.
   - pause: 2
   - say:

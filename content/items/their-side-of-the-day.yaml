@@ -42,7 +42,7 @@ script:
       es: Y en algún momento piensa en ti. Quizá también repase lo que se dijo.
   - pause: 3
   - say:
-      en: What might they wish you understood? You don't have to agree with it, or fix it.
+      en: What might they wish you understood? You don’t have to agree with it, or fix it.
       es: ¿Qué le gustaría que entendieras? No tienes que estar de acuerdo, ni arreglarlo.
   - pause: 19
   - say:

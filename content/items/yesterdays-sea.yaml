@@ -1,6 +1,6 @@
 type: story
 title:
-  en: Yesterday's sea
+  en: Yesterday’s sea
   es: El mar de ayer
 description:
   en: A mail boat shelters behind an island, and its new deckhand learns why the waves go on after the storm has ended.
@@ -57,7 +57,7 @@ script:
       es: Cuando Ruth le dio una taza de té, vio temblar unos pequeños círculos en la superficie. Probó a sujetarla con las dos manos.
   - pause: 3
   - say:
-      en: I don't know what is wrong with me, he said. I was all right while it was happening. Now it is finished, and look.
+      en: I don’t know what is wrong with me, he said. I was all right while it was happening. Now it is finished, and look.
       es: No sé qué me pasa, dijo. Mientras duró estuve bien. Ahora ya terminó, y mira.
   - pause: 3
   - say:
@@ -97,7 +97,7 @@ script:
       es: Ahora nada, dijo Ruth. El aire puede parar en una hora, porque es ligero. Pero el agua pesa, y llega muy hondo.
   - pause: 2
   - say:
-      en: It will still be rolling tomorrow, under a blue sky. My father used to call that yesterday's sea.
+      en: It will still be rolling tomorrow, under a blue sky. My father used to call that yesterday’s sea.
       es: Mañana seguirá moviéndose, bajo un cielo azul. Mi padre lo llamaba el mar de ayer.
   - pause: 4
   - say:
@@ -121,7 +121,7 @@ script:
       es: O podrías subirte a las rocas y explicarle que la tormenta terminó, y que no tiene motivos para ponerse así.
   - pause: 3
   - say:
-      en: Daniel almost smiled. He had been explaining that to himself since four o'clock.
+      en: Daniel almost smiled. He had been explaining that to himself since four o’clock.
       es: Daniel casi sonrió. Llevaba explicándose eso mismo desde las cuatro.
   - pause: 3
   - say:
@@ -145,11 +145,11 @@ script:
       es: La lámpara se mecía. Las cucharas se deslizaban un poco por la mesa, y regresaban.
   - pause: 3
   - say:
-      en: The first few times, Daniel's stomach went tight, and he listened for the gale.
+      en: The first few times, Daniel’s stomach went tight, and he listened for the gale.
       es: Las primeras veces, a Daniel se le encogía el estómago, y aguzaba el oído por si volvía el temporal.
   - pause: 2
   - say:
-      en: Then he tried saying to himself, that is yesterday's sea. The tightness still came. But he no longer had to get up and check the mail.
+      en: Then he tried saying to himself, that is yesterday’s sea. The tightness still came. But he no longer had to get up and check the mail.
       es: Luego probó a decirse, es el mar de ayer. El nudo seguía llegando. Pero ya no tenía que levantarse a revisar el correo.
   - pause: 4
   - say:
