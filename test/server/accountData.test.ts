@@ -1,9 +1,11 @@
+import { runWithClient } from '../../dev/server/postgres';
 import { DAY_MS } from '../../server/src/clock';
 
 import { describeApi, setUpTestServer } from './support/describeApi';
 import { setUpFixtureContent } from './support/fixtureContent';
 import { createPopulatedAccount, fetchUserData, PRIVATE_NAME, PRIVATE_TEXT } from './support/populateAccount';
 import { queryDatabase } from './support/testDatabase';
+import { waitForBlockedQuery } from './support/waitUntil';
 
 const fixtureContent = setUpFixtureContent();
 
@@ -56,6 +58,44 @@ describeApi(
   },
   fixtureContent
 );
+
+describe('a deletion on PostgreSQL', () => {
+  const server = setUpTestServer(fixtureContent);
+
+  test.each([
+    ['sync', 'sync_counters'],
+    ['purchase', 'purchases']
+  ])('waits for a %s in progress without a deadlock', async (_description, tableName) => {
+    const { token, user } = await createPopulatedAccount(server);
+
+    await runWithClient(server.databaseUrl, async (writer) => {
+      await writer.query('begin');
+      await writer.query(`select from ${tableName} where user_id = $1 for update`, [user.id]);
+      const response = server.request('DELETE', '/me', { token });
+      await waitForBlockedQuery(writer);
+      await writer.query('select from users where id = $1 for key share', [user.id]);
+      await writer.query('commit');
+
+      expect((await response).status).toBe(204);
+    });
+  });
+
+  test('is repeated after a deadlock', async () => {
+    const { token, user } = await createPopulatedAccount(server);
+    await queryDatabase(
+      server.databaseUrl,
+      `create sequence deletion_attempts;
+       create function fail_first_attempt() returns trigger language plpgsql as $$ begin
+         if nextval('deletion_attempts') = 1 then raise deadlock_detected; end if;
+         return old;
+       end $$;
+       create trigger fail_first_attempt before delete on users for each row execute function fail_first_attempt()`
+    );
+
+    await server.request('DELETE', '/me', { token });
+    expect(await server.stores.users.findById(user.id)).toBeUndefined();
+  });
+});
 
 describe("PostgreSQL's catalog of tables", () => {
   const server = setUpTestServer(fixtureContent);

@@ -13,8 +13,7 @@ import { createJournalChange } from './support/populateAccount';
 import { buildReleaseServer, RELEASE_PUBLIC_URL, runAdminCommand, startReleaseServer } from './support/serverProcess';
 import { createSyncClient } from './support/syncClient';
 import { createTestDatabase, queryDatabase } from './support/testDatabase';
-
-const WAIT_TIMEOUT_MS = 30_000;
+import { waitForBlockedQuery, waitUntil } from './support/waitUntil';
 
 let database;
 let databaseProxy;
@@ -24,14 +23,6 @@ let instances = [];
 
 const startInstance = (settings = {}) =>
   startReleaseServer({ DATABASE_URL: databaseProxy.url, SMTP_URL: mailSink.smtpUrl, ...settings });
-
-const waitUntil = async (isDone) => {
-  const deadline = Date.now() + WAIT_TIMEOUT_MS;
-  while (!(await isDone())) {
-    if (Date.now() > deadline) throw new Error(`The condition was not met within ${WAIT_TIMEOUT_MS} ms.`);
-    await sleep(5);
-  }
-};
 
 /** Registers on one instance and verifies on the other. */
 const registerAccount = async () => {
@@ -203,8 +194,7 @@ test('SIGTERM lets a request in progress finish, then exits with code 0', async 
   await runWithClient(database.url, async (client) => {
     await client.query('begin; lock table users in exclusive mode');
     const response = instance.request('PATCH', '/me', { token, body: { displayName: 'Changed' } });
-    const blockedQuery = "select from pg_locks where relation = 'users'::regclass and not granted";
-    await waitUntil(async () => (await client.query(blockedQuery)).rowCount > 0);
+    await waitForBlockedQuery(client);
 
     const exitCode = instance.stop('SIGTERM');
     await waitUntil(() =>

@@ -5,6 +5,7 @@ const UNAVAILABLE_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|EN
 // pg reports these failures without a code.
 const UNAVAILABLE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
 const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK_DETECTED = '40P01';
 
 /** Unwraps the pg error from Drizzle's, whose message contains the query parameters. */
 export const getDriverError = (error: unknown): DriverError => {
@@ -16,6 +17,8 @@ export const isDatabaseUnavailableError = (error: unknown): boolean => {
   const { code = '', message = '' } = getDriverError(error);
   return UNAVAILABLE_CODE.test(code) || UNAVAILABLE_MESSAGE.test(message);
 };
+
+export const isDeadlockError = (error: unknown): boolean => getDriverError(error).code === DEADLOCK_DETECTED;
 
 /** True for a write that raced with the deletion of its user. */
 export const isMissingUserError = (error: unknown): boolean => {

@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { isDatabaseUnavailableError, isMissingUserError } from '../database/errors';
+import { isDatabaseUnavailableError, isDeadlockError, isMissingUserError } from '../database/errors';
 
 import { ApiError } from './ApiError';
 
@@ -25,6 +25,7 @@ const toApiError = (error: FastifyError | ApiError): ApiError => {
   if (isMissingUserError(error)) {
     return new ApiError(409, 'conflict', 'An account was deleted while the request was in progress.');
   }
+  if (isDeadlockError(error)) return new ApiError(409, 'conflict', 'The request deadlocked with another one.');
   if (isDatabaseUnavailableError(error)) {
     return new ApiError(503, 'service_unavailable', 'The database is unavailable.');
   }

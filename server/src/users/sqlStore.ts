@@ -2,6 +2,7 @@ import { eq, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
 
+import { deleteUser } from './deleteUser';
 import { users } from './schema';
 import type { UserStore } from './store';
 
@@ -21,8 +22,6 @@ export const createSqlUserStore = (database: Database): UserStore => {
     update: async (id, changes) => {
       if (Object.keys(changes).length > 0) await database.update(users).set(changes).where(eq(users.id, id));
     },
-    delete: async (id) => {
-      await database.delete(users).where(eq(users.id, id));
-    }
+    delete: (id) => deleteUser(database, id)
   };
 };
