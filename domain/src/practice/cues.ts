@@ -19,7 +19,8 @@ export const findCurrentCue = <Cue extends TimeRange>(
   return cue && positionSec < cue.endSec + extensionSec ? cue : undefined;
 };
 
-const getEndFullness = (cues: readonly BreathCue[], cueIndex: number): number => {
+/** Returns how full the lungs are at the end of `cues[cueIndex]`, from 0 to 1. */
+export const getEndFullness = (cues: readonly BreathCue[], cueIndex: number): number => {
   const cue = cues[cueIndex];
   if (!cue) return 0;
   return cues[cueIndex + 1]?.phase === 'top_up' ? FULLNESS_BEFORE_TOP_UP : PHASE_END_FULLNESS[cue.phase];

@@ -1,6 +1,7 @@
 import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { sumValues } from '../../../domain/src/collections';
 import type { RenderedItem, RenderedTranslation } from '../../../domain/src/content/types';
 
 import { measureLoop, measureNarration } from './checks/measureAudio';
@@ -13,8 +14,6 @@ import { CACHE_DIRECTORY, MEDIA_DIRECTORY, RENDERED_DIRECTORY } from './paths';
 type Recognition = { mediaKey: string; expected: string; recognized: string; errorCount: number };
 
 const ERROR_REPORT_PATH = path.join(CACHE_DIRECTORY, 'word-errors.json');
-
-const sumValues = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 const recognizeCaptions = async ({ mediaKey, timeline }: RenderedTranslation): Promise<Recognition[]> => {
   const recognizedTexts = await recognizeSpeech(path.join(MEDIA_DIRECTORY, mediaKey), timeline.captions);

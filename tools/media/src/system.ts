@@ -7,7 +7,7 @@ import path from 'node:path';
 export const runCommand = (command: string, args: (string | number)[], input?: Buffer) =>
   execFileSync(command, args.map(String), { input, maxBuffer: Infinity, stdio: 'pipe' });
 
-export const withTemporaryDirectory = async <T>(callback: (directory: string) => T | Promise<T>) => {
+export const runWithTemporaryDirectory = async <T>(callback: (directory: string) => T | Promise<T>) => {
   const directory = await mkdtemp(path.join(tmpdir(), 'leeward-media-'));
   try {
     return await callback(directory);

@@ -1,10 +1,9 @@
 import { createAacArgs, runFfmpeg } from './ffmpeg';
-import { concatenateFloats, encodeFloats } from './samples';
+import { AAC_FRAME_LENGTH, concatenateFloats, encodeFloats } from './samples';
 
 type StereoLoop = { sampleRate: number; left: Float32Array; right: Float32Array };
 
 const BITRATE = '96k';
-const AAC_FRAME_LENGTH = 1024;
 const PADDING_LENGTH = 16 * AAC_FRAME_LENGTH;
 
 const padCircularly = (channel: Float32Array) =>

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { withTemporaryDirectory } from '../system';
+import { runWithTemporaryDirectory } from '../system';
 
 import { createAacArgs, measureLoudness, runFfmpeg } from './ffmpeg';
 import { encodeFloats } from './samples';
@@ -25,7 +25,7 @@ const FILTER_GRAPH = `${ROOM_RESPONSE}[room];[0]${TONE_FILTERS}[voice];[voice][r
 const LIMITER = 'alimiter=limit=-4.5dB:level=false:latency=true';
 
 export const encodeSpeech = (track: { samples: Float32Array; sampleRate: number }, outputPath: string) =>
-  withTemporaryDirectory((directory) => {
+  runWithTemporaryDirectory((directory) => {
     const filteredPath = path.join(directory, 'filtered.wav');
     const inputArgs = ['-f', 'f32le', '-ar', track.sampleRate, '-i', '-'];
     runFfmpeg([...inputArgs, '-lavfi', FILTER_GRAPH, '-c:a', 'pcm_f32le', filteredPath], encodeFloats(track.samples));

@@ -1,3 +1,5 @@
+export const AAC_FRAME_LENGTH = 1024;
+
 export const decodeFloats = (bytes: Buffer) => new Float32Array(new Uint8Array(bytes).buffer);
 
 export const encodeFloats = (samples: Float32Array) =>

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { TimeRange } from '../../../../domain/src/content/types';
 import { runFfmpeg } from '../audio/ffmpeg';
 import { hasCacheEntry, readCacheEntry, writeCacheEntry } from '../cache';
-import { runCommand, withTemporaryDirectory } from '../system';
+import { runCommand, runWithTemporaryDirectory } from '../system';
 
 const SAMPLE_RATE = 16_000;
 const BYTES_PER_SAMPLE = 2;
@@ -14,7 +14,7 @@ const getByteOffset = (seconds: number) => Math.round(seconds * SAMPLE_RATE) * B
 
 /** Uses the general US English models, which know nothing of the scripts. */
 const runPocketSphinx = (clips: Buffer[]) =>
-  withTemporaryDirectory((directory) => {
+  runWithTemporaryDirectory((directory) => {
     const controlPath = path.join(directory, 'control');
     const hypothesisPath = path.join(directory, 'hypotheses');
     clips.forEach((clip, index) => writeFileSync(path.join(directory, `${index}.raw`), clip));

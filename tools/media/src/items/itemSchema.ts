@@ -1,9 +1,8 @@
 import { array, boolean, type InferType, number, object, string } from 'yup';
 
-import { type BreathPhase, FIRST_AID_NEEDS, PLAYABLE_TYPES } from '../../../../domain/src/content/types';
+import { BREATH_PHASES, FIRST_AID_NEEDS, PLAYABLE_TYPES } from '../../../../domain/src/content/types';
 import { PATTERNS, TRIGGERS } from '../../../../domain/src/map/dimensions';
 
-const BREATH_PHASES: BreathPhase[] = ['in', 'top_up', 'hold', 'out', 'rest'];
 const UNKNOWN_KEYS_MESSAGE = '${path} has unknown keys: ${properties}';
 
 const translationsSchema = object({ en: string().required(), es: string().required() }).exact(UNKNOWN_KEYS_MESSAGE);

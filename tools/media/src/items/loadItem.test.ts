@@ -6,10 +6,10 @@ import { listItemIds, loadItem, parseItem } from './loadItem';
 
 const text = { en: 'Hello.', es: 'Hola.' };
 const validSource = { type: 'meditation', title: text, description: text, isPremium: false, script: [{ say: text }] };
-const parseWith = (overrides) => parseItem('example', stringify({ ...validSource, ...overrides }));
+const parseSource = (overrides) => parseItem('example', stringify({ ...validSource, ...overrides }));
 
 test('omitted tags default to an empty list', () => {
-  assert.deepEqual(parseWith({}).patternTags, []);
+  assert.deepEqual(parseSource({}).patternTags, []);
 });
 
 const INVALID_SOURCES = [
@@ -24,7 +24,7 @@ const INVALID_SOURCES = [
 
 for (const [description, overrides, expectedMessage] of INVALID_SOURCES) {
   test(`the error for ${description} names the cause`, () => {
-    assert.throws(() => parseWith(overrides), expectedMessage);
+    assert.throws(() => parseSource(overrides), expectedMessage);
   });
 }
 

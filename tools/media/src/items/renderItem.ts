@@ -10,7 +10,7 @@ import { narrateScript } from '../narration/narrateScript';
 import { createTimeline, type Schedule } from '../narration/schedule';
 import { MEDIA_DIRECTORY, RENDERED_DIRECTORY } from '../paths';
 import { synthesizeSoundscape } from '../soundscapes';
-import { withTemporaryDirectory } from '../system';
+import { runWithTemporaryDirectory } from '../system';
 import { renderVideo } from '../video';
 
 import type { SourceItem } from './itemSchema';
@@ -19,7 +19,7 @@ type Media = { mediaKey: string; audioLocale: Locale | null; schedule: Schedule 
 
 /** Encodes into a temporary directory first, so a failed render leaves the previous file intact. */
 const writeMediaFile = (mediaKey: string, encodeFile: (outputPath: string) => void | Promise<void>) =>
-  withTemporaryDirectory(async (directory) => {
+  runWithTemporaryDirectory(async (directory) => {
     const outputPath = path.join(directory, mediaKey);
     await encodeFile(outputPath);
     copyFileSync(outputPath, path.join(MEDIA_DIRECTORY, mediaKey));

@@ -2,7 +2,7 @@ import { createRandom, type Random } from '../random';
 
 import { synthesizeBrownNoise } from './brownNoise';
 import { synthesizeFire } from './fire';
-import { convertDbToGain, type Loop, measureLevels, SAMPLE_RATE } from './loop';
+import { convertDbToGain, type Loop, measureLoopRms, SAMPLE_RATE } from './loop';
 import { synthesizeNight } from './night';
 import { synthesizeOcean } from './ocean';
 import { synthesizeRain } from './rain';
@@ -32,7 +32,7 @@ export const synthesizeSoundscape = (name: string) => {
     throw new Error(`Unknown soundscape "${name}". Expected one of: ${Object.keys(SOUNDSCAPES).join(', ')}.`);
   }
   const loop = soundscape.synthesize(createRandom(name));
-  const gain = convertDbToGain(soundscape.rmsDb) / measureLevels(loop).rms;
+  const gain = convertDbToGain(soundscape.rmsDb) / measureLoopRms(loop);
   const limitSample = (sample: number) => PEAK_CEILING * Math.tanh((sample * gain) / PEAK_CEILING);
   return { sampleRate: SAMPLE_RATE, left: loop[0].map(limitSample), right: loop[1].map(limitSample) };
 };

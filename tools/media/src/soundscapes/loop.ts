@@ -1,7 +1,7 @@
+import { AAC_FRAME_LENGTH } from '../audio/samples';
 import type { Random } from '../random';
 
 export const SAMPLE_RATE = 44_100;
-const AAC_FRAME_LENGTH = 1024;
 /** Whole AAC frames, so that the encoder appends no padding. */
 export const LOOP_LENGTH = 5184 * AAC_FRAME_LENGTH;
 export const LOOP_DURATION_SEC = LOOP_LENGTH / SAMPLE_RATE;
@@ -16,16 +16,15 @@ export const convertDbToGain = (levelDb: number) => 10 ** (levelDb / 20);
 
 export const createLoop = (): Loop => [new Float32Array(LOOP_LENGTH), new Float32Array(LOOP_LENGTH)];
 
-export const measureLevels = (channels: Float32Array[]) => {
+export const measureLoopRms = (channels: Float32Array[]) => {
   let energy = 0;
-  let peak = 0;
+
   for (const channel of channels) {
     for (let index = 0; index < channel.length; index++) {
       energy += channel[index]! ** 2 / channel.length;
-      peak = Math.max(peak, Math.abs(channel[index]!));
     }
   }
-  return { rms: Math.sqrt(energy / channels.length), peak };
+  return Math.sqrt(energy / channels.length);
 };
 
 const addSamples = (target: Float32Array, samples: Float32Array, offset: number, gain: number) => {
@@ -45,7 +44,7 @@ export const addEvent = ([left, right]: Loop, samples: Float32Array, { timeSec, 
 export const mixLayers = (layers: { loop: Loop; levelDb: number }[]) => {
   const mix = createLoop();
   for (const { loop, levelDb } of layers) {
-    const gain = convertDbToGain(levelDb) / measureLevels(loop).rms;
+    const gain = convertDbToGain(levelDb) / measureLoopRms(loop);
     addSamples(mix[0], loop[0], 0, gain);
     addSamples(mix[1], loop[1], 0, gain);
   }

@@ -1,13 +1,13 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { runCommand, withTemporaryDirectory } from '../system';
+import { runCommand, runWithTemporaryDirectory } from '../system';
 
 import type { Voice } from './types';
 
 /** Runs Festival's text analysis. Each line of `labels` is one phone with its linguistic context. */
 export const createLabels = (sentences: string[], voice: Voice) =>
-  withTemporaryDirectory((directory) => {
+  runWithTemporaryDirectory((directory) => {
     const getLabelPath = (index: number) => path.join(directory, `${index}.lab`);
     const { setup, texts } = voice.prepareInput(sentences);
     const program = [

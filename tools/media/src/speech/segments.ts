@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { decodeFloats } from '../audio/samples';
-import { runCommand, withTemporaryDirectory } from '../system';
+import { runCommand, runWithTemporaryDirectory } from '../system';
 
 import type { Segment, Voice } from './types';
 
@@ -12,7 +12,7 @@ const ALIGNED_LABEL = /^(\d+) (\d+) [^-]+-([^+]+)\+/gm;
 
 /** Runs the acoustic model on the labels of one sentence. */
 export const generateSegments = (labels: string, voice: Voice): Promise<Segment[]> =>
-  withTemporaryDirectory((directory) => {
+  runWithTemporaryDirectory((directory) => {
     const labelPath = path.join(directory, 'labels');
     const alignmentPath = path.join(directory, 'alignment');
     const cepstrumPath = path.join(directory, 'cepstrum');

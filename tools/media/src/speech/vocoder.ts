@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { concatenateFloats, decodeFloats, encodeFloats } from '../audio/samples';
 import { createRandom } from '../random';
-import { runCommand, withTemporaryDirectory } from '../system';
+import { runCommand, runWithTemporaryDirectory } from '../system';
 
 import type { Frame, Voice } from './types';
 
@@ -48,7 +48,7 @@ const createExcitation = (frames: Frame[], samplesPerFrame: number, sampleRate: 
 
 /** Returns samples at the voice's sample rate, scaled to the range -1 to 1. */
 export const synthesizeWaveform = (frames: Frame[], frameDurationSec: number, voice: Voice) =>
-  withTemporaryDirectory((directory) => {
+  runWithTemporaryDirectory((directory) => {
     const samplesPerFrame = Math.round(frameDurationSec * voice.sampleRate);
     const cepstrumPath = path.join(directory, 'cepstrum');
     writeFileSync(cepstrumPath, encodeFloats(concatenateFloats(frames.map(({ cepstrum }) => cepstrum))));

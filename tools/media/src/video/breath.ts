@@ -1,13 +1,9 @@
-import type { BreathPhase, Timeline } from '../../../../domain/src/content/types';
+import { type BreathCue, getEndFullness } from '../../../../domain/src/practice/cues';
 
 import { easeBetween, type Keyframe } from './motion';
 
-export type BreathCue = Timeline['breathCues'][number];
-
 const IDLE_CYCLE_SEC = 9;
 const IDLE_INHALE_FRACTION = 0.42;
-const LEVEL_BEFORE_TOP_UP = 0.75;
-const END_LEVELS: Record<BreathPhase, number> = { in: 1, top_up: 1, hold: 1, out: 0, rest: 0 };
 
 /** A whole number of cycles, so that the next cue starts from empty lungs. */
 const createIdleKeyframes = (startSec: number, endSec: number) => {
@@ -24,7 +20,7 @@ export const createBreathKeyframes = (cues: BreathCue[], durationSec: number) =>
   const keyframes: Keyframe<number>[] = [[0, 0]];
   cues.forEach((cue, index) => {
     keyframes.push(...createIdleKeyframes(keyframes.at(-1)![0], cue.startSec));
-    const endLevel = cues[index + 1]?.phase === 'top_up' ? LEVEL_BEFORE_TOP_UP : END_LEVELS[cue.phase];
+    const endLevel = getEndFullness(cues, index);
     keyframes.push([cue.startSec, keyframes.at(-1)![1]], [cue.endSec, endLevel]);
   });
   return [...keyframes, ...createIdleKeyframes(keyframes.at(-1)![0], durationSec)];

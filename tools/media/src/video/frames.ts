@@ -1,9 +1,10 @@
 import { createCanvas } from '@napi-rs/canvas';
 
 import type { TimeRange } from '../../../../domain/src/content/types';
+import type { BreathCue } from '../../../../domain/src/practice/cues';
 
 import { getAnimation } from './animations';
-import { type BreathCue, createBreathKeyframes, getCueProgress } from './breath';
+import { createBreathKeyframes, getCueProgress } from './breath';
 import { easeBetween, sampleKeyframes } from './motion';
 import { blendScenes, drawScene, type Scene } from './scene';
 import { drawBackground, FRAME_WIDTH, STAGE_HEIGHT, STAGE_TOP } from './stage';

@@ -1,10 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createCanvas } from '@napi-rs/canvas';
+
+import { runWithTemporaryDirectory } from '../system';
 
 import { createStageRenderer, type Storyboard } from './frames';
 import { drawBackground, FRAME_HEIGHT, FRAME_WIDTH, STAGE_HEIGHT, STAGE_TOP } from './stage';
@@ -51,8 +52,7 @@ function* generateFrames(renderStage: (timeSec: number) => Uint8Array, durationS
 /** Writes a 720×1280 H.264 file to `outputPath`. */
 export const renderVideo = async (options: VideoOptions) => {
   const renderStage = createStageRenderer(options);
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'leeward-video-'));
-  try {
+  await runWithTemporaryDirectory(async (temporaryDirectory) => {
     const backgroundPath = path.join(temporaryDirectory, 'background.png');
     await writeFile(backgroundPath, await renderBackground());
     const ffmpeg = spawn('ffmpeg', buildFfmpegArguments(backgroundPath, options), {
@@ -63,7 +63,5 @@ export const renderVideo = async (options: VideoOptions) => {
       pipeline(generateFrames(renderStage, options.durationSec), ffmpeg.stdin)
     ]);
     if (exitCode !== 0) throw new Error(`ffmpeg exited with code ${exitCode} while writing ${options.outputPath}.`);
-  } finally {
-    await rm(temporaryDirectory, { recursive: true });
-  }
+  });
 };
