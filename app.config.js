@@ -5,7 +5,8 @@ const { COLORS } = require('./constants/tokens.ts');
 
 const resolveImage = (name) => path.join(__dirname, 'assets/images', `${name}.png`);
 
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 // Firebase's config plugins throw without these files.
 const hasFirebase = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
 const FIREBASE_PLUGINS = [

@@ -26,7 +26,9 @@ export default defineConfig([
         'error',
         { groups: [['^node:', '^react', '^\\w', '^@'], ['^\\u0000'], ['^\\.\\.'], ['^\\./.*/', '^\\.'], ['\\.css$']] }
       ],
-      'simple-import-sort/exports': 'error'
+      'simple-import-sort/exports': 'error',
+      // Playwright requires a destructured first parameter in every fixture.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }]
     }
   },
   {

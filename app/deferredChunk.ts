@@ -1,8 +1,9 @@
+import { AccountScreen } from '@/components/account/AccountScreen';
 import { RegisterScreen } from '@/components/auth/RegisterScreen';
 import { ResetPasswordScreen } from '@/components/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/components/auth/SignInScreen';
-import { BeliefWorksheetScreen } from '@/components/beliefs/BeliefWorksheetScreen';
 import { BeliefsScreen } from '@/components/beliefs/BeliefsScreen';
+import { BeliefWorksheetScreen } from '@/components/beliefs/BeliefWorksheetScreen';
 import { ChestScreen } from '@/components/chest/ChestScreen';
 import { CompassScreen } from '@/components/compass/CompassScreen';
 import { JoinScreen } from '@/components/compass/JoinScreen';
@@ -28,7 +29,6 @@ import { PlayerScreen } from '@/components/player/PlayerScreen';
 import { PaywallScreen } from '@/components/premium/PaywallScreen';
 import { QuestionnaireScreen } from '@/components/questionnaire/QuestionnaireScreen';
 import { AboutScreen } from '@/components/settings/AboutScreen';
-import { AccountScreen } from '@/components/account/AccountScreen';
 import { PrivacyScreen } from '@/components/settings/PrivacyScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { SyncScreen } from '@/components/sync/SyncScreen';

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { getLocales } from 'expo-localization';
-import { i18n } from '@/locales/i18n';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { i18n } from '@/locales/i18n';
 import { type Locale, resolveLocale } from '@leeward/domain';
 
 import { createPersistStorage } from './persistStorage';

@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import moment from 'moment';
 import { describePushContract } from '@/test/support/describePushContract';
 
-import { createLocalPush as createPhonePush } from './localPush';
+import { createLocalPush as createPhonePush } from './localPush.ts';
 import { createLocalPush as createBrowserPush } from './localPush.web';
 
 jest.mock('expo-linking', () => ({ createURL: (path) => `leeward://${path}`, openURL: jest.fn() }));
