@@ -16,12 +16,16 @@ import { createSqlSyncStore } from './sync/sqlStore';
 import { createSqlUserStore } from './users/sqlStore';
 import type { Stores } from './stores';
 
+// Frees the connections to a database host that stops answering without closing them, as in a failover.
+const QUERY_TIMEOUT_MS = 30_000;
+
 /** Connects to PostgreSQL, applies pending migrations and checks `dataKeys` against the database. */
 export const openSqlStores = async (databaseUrl: string, dataKeys: DataKeys): Promise<Stores> => {
-  const database = connectDatabase(databaseUrl);
+  await migrateDatabase(databaseUrl);
+
+  const database = connectDatabase(databaseUrl, QUERY_TIMEOUT_MS);
   const close = () => database.$client.end();
   try {
-    await migrateDatabase(database);
     await registerDataKey(database, dataKeys);
   } catch (error) {
     await close();

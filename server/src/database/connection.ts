@@ -1,7 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { Pool } from 'pg';
 
-import { isDeadlockError } from './errors';
+import { isDatabaseUnavailableError, isDeadlockError } from './errors';
 
 /** `transaction` is omitted in favour of runTransaction. */
 export type Database = Omit<NodePgDatabase, 'transaction'> & { $client: Pool };
@@ -16,11 +16,13 @@ const MAX_TRANSACTION_ATTEMPTS = 3;
 // A broken connection fails its pending query and the pool replaces it. An unhandled 'error' event would end the process.
 const ignoreConnectionError = () => {};
 
-export const connectDatabase = (databaseUrl: string): Database => {
+/** Without `queryTimeoutMs`, a query waits for as long as its connection stays open. */
+export const connectDatabase = (databaseUrl: string, queryTimeoutMs?: number): Database => {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // Releases the row locks of an instance that vanished in the middle of a transaction.
@@ -31,22 +33,32 @@ export const connectDatabase = (databaseUrl: string): Database => {
   return drizzle(pool);
 };
 
+type TransactionCallback<Result> = (transaction: Transaction) => Promise<Result>;
+
+// Drizzle's transaction() on a pool leaks the client when BEGIN fails, so outages would exhaust the pool.
+const attemptTransaction = async <Result>(database: Database, callback: TransactionCallback<Result>) => {
+  const client = await database.$client.connect();
+  try {
+    const result = await drizzle(client).transaction(callback);
+    client.release();
+    return result;
+  } catch (error) {
+    // After a timeout the transaction can still be open, so its connection must not be reused.
+    client.release(isDatabaseUnavailableError(error));
+    throw error;
+  }
+};
+
 /** Runs `callback` again after a deadlock, so it must have no effect outside the transaction. */
 export const runTransaction = async <Result>(
   database: Database,
-  callback: (transaction: Transaction) => Promise<Result>
+  callback: TransactionCallback<Result>
 ): Promise<Result> => {
-  // Drizzle's transaction() on a pool leaks the client when BEGIN fails, so outages would exhaust the pool.
-  const client = await database.$client.connect();
-  try {
-    for (let attempt = 1; ; attempt += 1) {
-      try {
-        return await drizzle(client).transaction(callback);
-      } catch (error) {
-        if (!isDeadlockError(error) || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
-      }
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await attemptTransaction(database, callback);
+    } catch (error) {
+      if (!isDeadlockError(error) || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
     }
-  } finally {
-    client.release();
   }
 };

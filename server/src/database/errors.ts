@@ -3,7 +3,8 @@ type DriverError = { code?: string; message?: string; constraint?: string; cause
 // Socket errors, and the SQLSTATE classes 08 (connection), 53 (resources) and 57 (operator intervention).
 const UNAVAILABLE_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|(08|53|57)\w{3})$/;
 // pg reports these failures without a code.
-const UNAVAILABLE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
+const UNAVAILABLE_MESSAGE =
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client .* not queryable)/;
 const FOREIGN_KEY_VIOLATION = '23503';
 const DEADLOCK_DETECTED = '40P01';
 

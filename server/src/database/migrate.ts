@@ -4,11 +4,13 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import { StartupError } from '../StartupError';
 
-import type { Database } from './connection';
+import { connectDatabase } from './connection';
 import { getDriverError } from './errors';
 
-export const migrateDatabase = async (database: Database): Promise<void> => {
-  const client = await database.$client.connect().catch((error: unknown) => {
+/** Uses a connection of its own, because a migration can outlast any query timeout. */
+export const migrateDatabase = async (databaseUrl: string): Promise<void> => {
+  const pool = connectDatabase(databaseUrl).$client;
+  const client = await pool.connect().catch((error: unknown) => {
     const { message, code } = getDriverError(error);
     throw new StartupError(`Cannot connect to PostgreSQL (${message || code}): start it or correct DATABASE_URL.`);
   });
@@ -20,5 +22,6 @@ export const migrateDatabase = async (database: Database): Promise<void> => {
   } finally {
     // Destroying the connection releases the lock.
     client.release(true);
+    await pool.end();
   }
 };

@@ -3,7 +3,6 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import type { Client } from 'pg';
 
 import { locateDatabase, replaceDatabaseName, runWithAdminClient, runWithClient } from '../../../dev/server/postgres';
-import { connectDatabase } from '../../../server/src/database/connection';
 import { migrateDatabase } from '../../../server/src/database/migrate';
 import { MIGRATIONS_DIRECTORY } from '../../../server/src/paths';
 
@@ -22,8 +21,7 @@ const ensureTemplate = async (admin: Client, serverUrl: string) => {
     // Built under another name, so that an interrupted run leaves no half-migrated template.
     const temporaryName = createDatabaseName();
     await admin.query(`create database ${temporaryName}`);
-    const database = connectDatabase(replaceDatabaseName(serverUrl, temporaryName));
-    await migrateDatabase(database).finally(() => database.$client.end());
+    await migrateDatabase(replaceDatabaseName(serverUrl, temporaryName));
     await admin.query(`alter database ${temporaryName} rename to ${templateName}`);
   }
   await admin.query('select pg_advisory_unlock_all()');
