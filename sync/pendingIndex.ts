@@ -31,8 +31,9 @@ export const createPendingIndex = (storage: KeyValueStorage, keys: StorageKeys) 
     readReferences,
     writeReferences,
     addReferences: async (references: RecordReference[]) => {
-      if (references.length > 0)
+      if (references.length > 0) {
         await updateReferences((indexed) => [...indexed, ...subtractReferences(references, indexed)]);
+      }
     },
     removeReferences: async (references: RecordReference[]) => {
       if (references.length > 0) await updateReferences((indexed) => subtractReferences(indexed, references));

@@ -8,8 +8,9 @@ import type { Stores } from './stores';
 
 /** Adds the shipped entries that `stores` has not loaded before. Items come first, because lessons refer to them. */
 export const loadCatalogue = async (stores: Stores, contentDirectory: string, now: Date): Promise<void> => {
-  if (!existsSync(contentDirectory))
+  if (!existsSync(contentDirectory)) {
     throw new StartupError(`The content directory ${contentDirectory} does not exist.`);
+  }
 
   await loadContentCatalogue(stores.content, contentDirectory, now);
   await loadCourseCatalogue(stores.courses, contentDirectory, now);

@@ -66,8 +66,9 @@ describeApi('compass', (server) => {
     });
 
     test('is unavailable for an hour after 10 wrong codes', async () => {
-      for (let index = 0; index < 10; index += 1)
+      for (let index = 0; index < 10; index += 1) {
         expect(await getRefusalCode(invitee, '000000')).toBe('invite_unknown');
+      }
       expect(await getRefusalCode(invitee)).toBe('rate_limited');
       server.clock.advance(HOUR_MS);
       expect((await invitee.acceptCode(code)).status).toBe(204);

@@ -72,8 +72,9 @@ export const runSimulation = async (seed: number) => {
     await (random.getBoolean() ? runUserAction(device) : runKillable(device, device.syncNow));
     if (hasRestores && random.getBoolean(0.05)) restoreBackup = await world.createBackup();
     if (hasRestores && random.getBoolean(0.03)) await restoreBackup();
-    if (delayedRequests.length > 0 && random.getBoolean(0.1))
+    if (delayedRequests.length > 0 && random.getBoolean(0.1)) {
       await world.handleRequest(random.pickItem(delayedRequests));
+    }
   }
 
   for (const device of devices) device.sendRequest = world.handleRequest;

@@ -39,8 +39,9 @@ export const createMemoryPurchaseStore = ({ users, onUserDeleted }: MemoryDataba
     claimDue: async ({ now, retryAt, limit, userId }) => {
       const candidates = userId ? listByUser(userId) : [...purchases.values()];
       const duePurchases = candidates.filter(({ nextCheckAt }) => nextCheckAt && nextCheckAt <= now).slice(0, limit);
-      for (const purchase of duePurchases)
+      for (const purchase of duePurchases) {
         purchases.set(getPurchaseKey(purchase), { ...purchase, nextCheckAt: retryAt });
+      }
       return duePurchases;
     },
     findLatestByUser: async (userId) =>

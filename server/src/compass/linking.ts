@@ -13,8 +13,9 @@ const generateCode = () =>
   );
 
 const assertNotLinked = async (queries: CompassQueries, userId: string) => {
-  if ((await queries.findLink(userId))?.partnerId)
+  if ((await queries.findLink(userId))?.partnerId) {
     throw new ApiError(409, 'already_linked', 'The user has an active link.');
+  }
 };
 
 const requireAcceptableInvite = (invite: Invite | undefined, userId: string, now: Date): Invite => {
@@ -36,8 +37,9 @@ export const createInvite = ({ stores, clock }: ServerContext, inviterId: string
     const createdAt = clock.now();
     const expiresAt = addMilliseconds(createdAt, INVITE_TTL_DAYS * DAY_MS);
     let code = generateCode();
-    while (!(await queries.insertInvite({ code, inviterId, status: 'open', createdAt, expiresAt })))
+    while (!(await queries.insertInvite({ code, inviterId, status: 'open', createdAt, expiresAt }))) {
       code = generateCode();
+    }
     return { code, expiresAt: expiresAt.toISOString() };
   });
 

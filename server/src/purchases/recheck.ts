@@ -14,8 +14,9 @@ const recheckPurchase = async (context: ServerContext, purchase: Purchase) => {
 
   if (result.status === 'unavailable') {
     const isRenewalDue = purchase.isRenewing && purchase.expiresAt <= addMilliseconds(clock.now(), DAY_MS);
-    if (isRenewalDue)
+    if (isRenewalDue) {
       await stores.purchases.setGraceEnd(purchase, addMilliseconds(purchase.expiresAt, OUTAGE_GRACE_MS));
+    }
     return;
   }
 

@@ -52,8 +52,9 @@ export const startFakeAppStore = async (clock: Clock) => {
 
       const subscription = subscriptions.get(params.transactionId);
       const environment = subscription?.isSandbox ? 'sandbox' : 'production';
-      if (subscription && environment === params.environment)
+      if (subscription && environment === params.environment) {
         return createStatusResponse(subscription, clock.now().getTime());
+      }
       return reply.code(404).send({ errorCode: 4040010, errorMessage: 'Transaction id not found.' });
     });
   });

@@ -91,8 +91,9 @@ export const startFakeGooglePlay = async (clock: Clock) => {
       async ({ params }, reply) => {
         const [token, method] = params.call.split(':');
         const subscription = subscriptions.get(token);
-        if (method !== 'acknowledge' || subscription?.productId !== params.productId)
+        if (method !== 'acknowledge' || subscription?.productId !== params.productId) {
           return sendError(reply, 404, 'notFound');
+        }
         subscription.isAcknowledged = true;
         return reply.code(204).send();
       }

@@ -112,8 +112,9 @@ const drawFire: DrawCover = (cover) => {
       fillPath(context, flame, color)
     )
   );
-  for (let index = 0; index < 9; index++)
+  for (let index = 0; index < 9; index++) {
     fillCircle(context, [random.nextFloat(165, 325), random.nextFloat(70, 190)], 3, COLORS.lamp);
+  }
 };
 
 const drawSummerNight: DrawCover = (cover) => {

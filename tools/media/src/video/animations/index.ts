@@ -22,7 +22,8 @@ export const ANIMATIONS: Record<string, Animation> = {
 
 export const getAnimation = (key: string) => {
   const animation = ANIMATIONS[key];
-  if (!animation)
+  if (!animation) {
     throw new Error(`Unknown animation "${key}". Expected one of: ${Object.keys(ANIMATIONS).join(', ')}.`);
+  }
   return animation;
 };

@@ -11,8 +11,9 @@ const SYMBOL_COLOR = '#1F4A55';
 
 /** Concentric discs that grow with the in-breath, like the app's breathing pacer. */
 export const drawHalo = (context: Context, center: Point, breathLevel: number, color: string) => {
-  for (const radius of [170, 225, 280])
+  for (const radius of [170, 225, 280]) {
     fillCircle(context, center, radius * (0.72 + 0.28 * breathLevel), addAlpha(color, 0.1));
+  }
 };
 
 /** A ring that expands and fades as `progress` runs from 0 to 1. */
@@ -54,8 +55,9 @@ export const drawBubble = (context: Context, side: Side, scale: number, drawCont
 
 export const drawSpeech = (context: Context, side: Side, scale: number, timeSec: number) =>
   drawBubble(context, side, scale, () => {
-    for (const index of [-1, 0, 1])
+    for (const index of [-1, 0, 1]) {
       fillCircle(context, [index * 30, 5 * sampleSine(timeSec, 1.8, -index / 6)], 8.5, SYMBOL_COLOR);
+    }
   });
 
 export const drawAngrySpeech = (context: Context, origin: Point, scale: number) =>

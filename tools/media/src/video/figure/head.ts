@@ -29,8 +29,9 @@ const drawFeatures = (context: Context, pose: Pose, appearance: Appearance) => {
   const { headTurn, headNod, smile, mouthOpenness } = pose;
   context.translate(15 * headTurn, 7 * headNod);
   context.scale(1 - 0.16 * headTurn ** 2, 1 - 0.08 * Math.abs(headNod));
-  for (const isMirrored of [true, false])
+  for (const isMirrored of [true, false]) {
     drawTransformed(context, { isMirrored }, () => drawEyeAndCheek(context, pose));
+  }
   strokePath(context, `M${-3.5 + 3 * headTurn},14 q3.5,3.5 7,0`, appearance.skinShade, 2.2);
   const cornerY = 26 - 2 * smile;
   const curveY = 26 + 4.5 * smile;

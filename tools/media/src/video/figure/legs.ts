@@ -39,8 +39,8 @@ const drawUprightLeg = (context: Context, pose: Pose, posture: Posture, appearan
 
 export const drawLegs = (context: Context, pose: Pose, posture: Posture, appearance: Appearance) => {
   for (const side of [-1, 1]) {
-    if (posture === 'crossLegged')
+    if (posture === 'crossLegged') {
       drawTransformed(context, { isMirrored: side < 0 }, () => drawCrossedLeg(context, appearance, side > 0));
-    else drawUprightLeg(context, pose, posture, appearance, side);
+    } else drawUprightLeg(context, pose, posture, appearance, side);
   }
 };
