@@ -6,9 +6,11 @@ html {
   color-scheme: dark;
 }
 
-/* Text in a row may shrink below its longest word, as it does on phones. */
-* {
+/* Sizes text in a row as Yoga does on phones. */
+:where([dir='auto']) {
+  flex-shrink: 0;
   min-width: 0;
+  max-width: 100%;
 }
 
 :focus-visible {

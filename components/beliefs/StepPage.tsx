@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { FormField } from '@/components/ui/FormField';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { BELIEF_THOUGHT_LIMIT, DEFAULT_TEXT_LIMIT, WORKSHEET_STEPS, type WorksheetStep } from '@leeward/domain';
 
 import { ServesField } from './ServesField';
@@ -25,7 +25,7 @@ export const StepPage = ({ step }: Props) => {
   const { t } = useTranslation('beliefs');
   const question = t(`steps.${step}.question`);
   // Screen reader focus stays on the footer's button when the step changes.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(question), [question]);
+  useAnnouncement(question);
 
   return (
     <>

@@ -6,7 +6,7 @@ import type { WorksheetState } from './useWorksheetState';
 
 export const WorksheetFooter = ({ worksheet }: { worksheet: WorksheetState }) => {
   const { t } = useTranslation(['beliefs', 'common']);
-  const { step, stepIndex, isReviewNext, setStepIndex, goForward, saveAndClose } = worksheet;
+  const { step, stepIndex, isReviewNext, setStepIndex, showNextPage, saveAndClose } = worksheet;
   if (!step) return <Button label={t('common:actions.done')} onPress={saveAndClose} />;
 
   return (
@@ -22,7 +22,7 @@ export const WorksheetFooter = ({ worksheet }: { worksheet: WorksheetState }) =>
       <Button
         className="grow-[3]"
         label={t(isReviewNext ? 'review.open' : 'common:actions.next')}
-        onPress={goForward}
+        onPress={showNextPage}
       />
     </View>
   );

@@ -32,8 +32,8 @@ export const useWorksheetState = ({ worksheetId, storedData, entryId }: Workshee
   const [stepIndex, setStepIndex] = useState(getResumeStepIndex(initialValues));
   const [saveError, setSaveError] = useState<unknown>(null);
 
-  const validate = (values: BeliefWorksheetData) => validateForm(finishedWorksheetSchema, values);
-  const form = useFormik({ initialValues, validate, onSubmit: () => undefined });
+  const validateWorksheet = (values: BeliefWorksheetData) => validateForm(finishedWorksheetSchema, values);
+  const form = useFormik({ initialValues, validate: validateWorksheet, onSubmit: () => undefined });
   const { values } = form;
 
   useEffect(() => {
@@ -49,7 +49,7 @@ export const useWorksheetState = ({ worksheetId, storedData, entryId }: Workshee
     // An untouched "after" slider shows the "before" value.
     const strengthAfter = values.strengthAfter ?? values.strengthBefore;
     const finishedValues = { ...values, strengthAfter, status: 'done' } as const;
-    const errors = validate(finishedValues);
+    const errors = validateWorksheet(finishedValues);
     const invalidStep = WORKSHEET_STEPS.find((step) => errors[step]);
     if (invalidStep) return showStepError(invalidStep);
     void form.setValues(finishedValues);
@@ -60,9 +60,9 @@ export const useWorksheetState = ({ worksheetId, storedData, entryId }: Workshee
   // A step that was opened from the review page returns to it.
   const isReviewNext = values.status === 'done' || stepIndex === WORKSHEET_REVIEW_INDEX - 1;
 
-  const goForward = () => {
+  const showNextPage = () => {
     if (isReviewNext) openReview();
-    else if (step && validate(values)[step]) showStepError(step);
+    else if (step && validateWorksheet(values)[step]) showStepError(step);
     else setStepIndex(stepIndex + 1);
   };
 
@@ -81,7 +81,7 @@ export const useWorksheetState = ({ worksheetId, storedData, entryId }: Workshee
     errorMessage: saveError ? getSaveErrorMessage(saveError) : undefined,
     hasUnsavedChanges: saveError !== null && !isClosing,
     setStepIndex,
-    goForward,
+    showNextPage,
     restoreVersion,
     closeScreen,
     saveAndClose: () => writer.writeWorksheet(values).then(closeScreen, setSaveError)

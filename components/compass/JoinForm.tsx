@@ -11,12 +11,12 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { SharingTerms } from './SharingTerms';
 
-const toFieldValue = (text: string) => normalizeInviteCode(text).slice(0, INVITE_CODE_LENGTH);
+const normalizeFieldValue = (text: string) => normalizeInviteCode(text).slice(0, INVITE_CODE_LENGTH);
 
 export const JoinForm = ({ initialCode }: { initialCode: string }) => {
   const { t } = useTranslation('compass');
   const navigation = useNavigation();
-  const [code, setCode] = useState(toFieldValue(initialCode));
+  const [code, setCode] = useState(normalizeFieldValue(initialCode));
   const acceptance = useCompassMutation(acceptInvite);
 
   const submitCode = () =>
@@ -29,7 +29,7 @@ export const JoinForm = ({ initialCode }: { initialCode: string }) => {
         label={t('join.code')}
         length={INVITE_CODE_LENGTH}
         value={code}
-        onChangeText={(text) => setCode(toFieldValue(text))}
+        onChangeText={(text) => setCode(normalizeFieldValue(text))}
         keyboardType="ascii-capable"
       />
       <SharingTerms />

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { clsx } from 'clsx';
 import { AvailabilityMark } from '@/components/downloads/AvailabilityMark';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useNeedsConnection } from '@/hooks/useDownloads';
 import { usePlayItem } from '@/hooks/usePlayItem';
 import playIcon from '@iconify-icons/mdi/play-circle';
@@ -24,10 +26,11 @@ export const ContentRow = ({ item, firstAidNeed, children }: Props) => {
   const { t } = useTranslation();
   const playItem = usePlayItem();
   const needsConnection = useNeedsConnection(item);
+  const isLargeText = useIsLargeText();
   return (
     <Card onPress={() => playItem(item, firstAidNeed)} hasPadding={false}>
-      <View className="flex-row items-center gap-3 p-2.5">
-        <ContentCover coverUrl={item.coverUrl} />
+      <View className={clsx('flex-row items-center gap-3', isLargeText ? 'p-3' : 'p-2.5')}>
+        {!isLargeText && <ContentCover coverUrl={item.coverUrl} />}
         <View className="flex-1">
           <Text variant="strong">{item.title}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2">

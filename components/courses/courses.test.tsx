@@ -3,8 +3,9 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { COURSE_API, SUBSCRIBER } from '@/test/support/courseFixtures';
 import { renderScreen } from '@/test/support/renderScreen';
 import { TEST_USER } from '@/test/support/testServices';
+import { enterText, pressControl } from '@/test/support/writingActions';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CourseScreen } from './CourseScreen';
 import { CoursesScreen } from './CoursesScreen';
@@ -26,21 +27,17 @@ const renderCourses = (options = {}) =>
 const renderLesson = (lessonId, options = {}) =>
   renderCourses({ params: { screen: 'Lesson', params: { lessonId }, initial: false }, ...options });
 
-const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
-
-const typeAnswer = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
-
 describe('a non-subscriber', () => {
   it('can read the outline of a course', async () => {
     await renderCourses({ user: TEST_USER });
-    await pressButton('What’s inside');
+    await pressControl('What’s inside');
 
     expect(screen.getByText('The first minute')).toBeOnTheScreen();
   });
 
   it('gets the paywall on opening a course', async () => {
     await renderCourses({ user: TEST_USER });
-    await pressButton(/Arguing well/);
+    await pressControl(/Arguing well/);
 
     expect(await screen.findByText('Route: Paywall')).toBeOnTheScreen();
   });
@@ -90,7 +87,7 @@ describe('a text lesson', () => {
 describe('a video lesson', () => {
   it('opens its video in the player', async () => {
     await renderLesson('video-1');
-    await pressButton(/Watch the video/);
+    await pressControl(/Watch the video/);
 
     expect(await screen.findByText('Route: Player')).toBeOnTheScreen();
   });
@@ -107,8 +104,8 @@ describe('a video lesson', () => {
 describe('an exercise', () => {
   it('keeps every answer after a relaunch', async () => {
     const { storage } = await renderLesson('exercise-1');
-    await typeAnswer('What set it off?', 'A sigh');
-    await typeAnswer('What did you do?', 'I left');
+    await enterText('What set it off?', 'A sigh');
+    await enterText('What did you do?', 'I left');
     await screen.unmountAsync();
     await renderLesson('exercise-1', { services: { storage } });
 
@@ -118,7 +115,7 @@ describe('an exercise', () => {
 
   it('shows only the answers after the subscription ends', async () => {
     await renderLesson('exercise-1');
-    await typeAnswer('What set it off?', 'A sigh');
+    await enterText('What set it off?', 'A sigh');
     await act(async () => useSessionStore.setState({ user: TEST_USER }));
 
     expect(await screen.findByText('A sigh')).toBeOnTheScreen();
@@ -134,7 +131,7 @@ describe('an exercise', () => {
       writeSpies = ['setItem', 'setItems'].map((method) =>
         jest.spyOn(storage, method).mockRejectedValue(new Error('Disk is full.'))
       );
-      await typeAnswer('What set it off?', 'A sigh');
+      await enterText('What set it off?', 'A sigh');
       await screen.findByRole('alert');
     });
 
@@ -143,14 +140,14 @@ describe('an exercise', () => {
     });
 
     it('asks before leaving', async () => {
-      await pressButton('Back');
+      await pressControl('Back');
 
       expect(await screen.findByRole('button', { name: 'Discard changes' })).toBeOnTheScreen();
     });
 
     it('saves on request once the device can store it', async () => {
       writeSpies.forEach((spy) => spy.mockRestore());
-      await pressButton('Save');
+      await pressControl('Save');
 
       await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
     });
@@ -160,9 +157,9 @@ describe('an exercise', () => {
 describe('progress', () => {
   it('offers the next lesson on the course list', async () => {
     await renderLesson('text-1');
-    await pressButton('Complete and continue');
+    await pressControl('Complete and continue');
     await screen.findByRole('heading', { name: 'The pause' });
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(await screen.findByRole('button', { name: 'The pause' })).toBeOnTheScreen();
   });
@@ -171,7 +168,7 @@ describe('progress', () => {
     await renderLesson('text-1');
     for (const name of ['The first minute', 'The pause', 'Map your loop']) {
       await screen.findByRole('heading', { name });
-      await pressButton('Complete and continue');
+      await pressControl('Complete and continue');
     }
 
     expect(await screen.findByText('You have finished this course')).toBeOnTheScreen();

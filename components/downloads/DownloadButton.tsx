@@ -10,7 +10,7 @@ import stopIcon from '@iconify-icons/mdi/stop';
 import downloadIcon from '@iconify-icons/mdi/tray-arrow-down';
 import type { ContentItem } from '@leeward/domain';
 
-import { ProgressRing } from './ProgressRing';
+import { CircularProgress } from './CircularProgress';
 import { RemoveDownloadsDialog } from './RemoveDownloadsDialog';
 
 export const DownloadButton = ({ item }: { item: ContentItem }) => {
@@ -52,7 +52,7 @@ export const DownloadButton = ({ item }: { item: ContentItem }) => {
           label={t('cancelProgress', { percent: Math.round(transfer.progress * 100) })}
           onPress={() => cancelDownload(item.id)}
         />
-        <ProgressRing progress={transfer.progress} />
+        <CircularProgress progress={transfer.progress} />
       </>
     );
   };

@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import { ContentRow } from '@/components/content/ContentRow';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Notice } from '@/components/ui/Notice';
+import { PageHeading } from '@/components/ui/PageHeading';
 import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import cloudOffIcon from '@iconify-icons/mdi/cloud-off-outline';
 import { FIRST_AID_NEEDS } from '@leeward/domain';
@@ -19,16 +21,15 @@ export const FirstAidNeedScreen = () => {
   const { t } = useTranslation('firstAid');
   const { need } = useRouteParams<'FirstAidNeed'>();
   const { rankedItems, isPartialKit } = useRankedItems(need);
+  const isLargeText = useIsLargeText();
   // A link can hold any text.
   if (!FIRST_AID_NEEDS.includes(need)) return <FirstAidScreen />;
 
   return (
     <Screen title={t('title')}>
-      <View className="flex-row flex-wrap items-center gap-3">
+      <View className={isLargeText ? 'gap-3' : 'flex-row items-center gap-3'}>
         <IconBadge {...NEED_APPEARANCE[need]} size={48} />
-        <Text role="heading" aria-level={2} variant="title" className="min-w-[11rem] flex-1">
-          {t(`needs.${need}`)}
-        </Text>
+        <PageHeading title={t(`needs.${need}`)} />
       </View>
       <Text color="mist">{t(`introductions.${need}`)}</Text>
       {rankedItems.map(({ item, hasHelped }) => (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NeedFinder } from '@/components/help/NeedFinder';
+import { PageHeading } from '@/components/ui/PageHeading';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { useContentItems } from '@/hooks/useContent';
 import { FIRST_AID_NEEDS } from '@leeward/domain';
@@ -19,9 +19,7 @@ export const FirstAidScreen = () => {
 
   return (
     <Screen title={t('title')}>
-      <Text role="heading" aria-level={2} variant="title">
-        {t('question')}
-      </Text>
+      <PageHeading title={t('question')} />
       <View className="flex-row flex-wrap gap-3">
         {FIRST_AID_NEEDS.map((need) => (
           <Tile

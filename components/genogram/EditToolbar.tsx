@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { showSaveError } from '@/hooks/showSaveError';
+import tidyIcon from '@iconify-icons/mdi/auto-fix';
 import redoIcon from '@iconify-icons/mdi/redo-variant';
 import undoIcon from '@iconify-icons/mdi/undo-variant';
 
@@ -19,6 +21,8 @@ type Props = { editor: GenogramEditor; onTidied?: () => void; children: ReactNod
 
 export const EditToolbar = ({ editor: { history, stepHistory, tidyLayout }, onTidied, children }: Props) => {
   const { t } = useTranslation('genogram');
+  const isLargeText = useIsLargeText();
+  const tidyProps = { label: t('toolbar.tidy'), onPress: () => void tidyLayout().then(onTidied, showSaveError) };
   return (
     <View pointerEvents="box-none" className="flex-row items-end justify-between gap-2">
       <View className={GROUP_CLASSES}>
@@ -32,13 +36,13 @@ export const EditToolbar = ({ editor: { history, stepHistory, tidyLayout }, onTi
           />
         ))}
       </View>
-      <Button
-        variant="secondary"
-        isCompact
-        label={t('toolbar.tidy')}
-        onPress={() => void tidyLayout().then(onTidied, showSaveError)}
-        className="shrink"
-      />
+      {isLargeText ? (
+        <View className={GROUP_CLASSES}>
+          <IconButton icon={tidyIcon} {...tidyProps} />
+        </View>
+      ) : (
+        <Button variant="secondary" isCompact className="shrink" {...tidyProps} />
+      )}
       <View className={GROUP_CLASSES}>{children}</View>
     </View>
   );

@@ -7,6 +7,7 @@ import { updateRecord, writeRecords } from '@/hooks/useRecords';
 import { requireSyncEngine } from '@/stores/syncEngine';
 import { createPerson, createRelation } from '@/test/support/genogramFixtures';
 import { renderScreen } from '@/test/support/renderScreen';
+import { enterText } from '@/test/support/writingActions';
 import { getDiagramBounds, MAX_PERSON_COUNT } from '@leeward/domain';
 import { Group, Skia } from '@shopify/react-native-skia';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
@@ -31,14 +32,13 @@ const listRecords = (kind) => requireSyncEngine().repository.cache.getRecords(ki
 const findPersonRecord = (name) => listRecords('genogramPerson').find(({ data }) => data.name === name);
 const pressControl = async (name, role = 'button') =>
   fireEventAsync.press((await screen.findAllByRole(role, { name })).at(-1));
-const typeText = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 const saveForm = async () => {
   await pressControl('Save');
   await waitFor(() => expect(screen.queryAllByLabelText('Save').length).toBe(0));
 };
 
-const toViewPoint = (point) => {
+const getViewPoint = (point) => {
   const { x, y, scale } = getFittedViewport(getDiagramBounds(PEOPLE), VISIBLE_SIZE);
   return { x: x + point.x * scale, y: y + point.y * scale };
 };
@@ -47,10 +47,10 @@ const fireGesture = (testId, events) => act(async () => fireGestureHandler(getBy
 
 const firePan = (start, end, endState = State.END) =>
   fireGesture('genogram-pan', [
-    { state: State.BEGAN, ...toViewPoint(start) },
-    { state: State.ACTIVE, ...toViewPoint(start), translationX: 0 },
-    { state: State.ACTIVE, ...toViewPoint(end), translationX: toViewPoint(end).x - toViewPoint(start).x },
-    { state: endState, ...toViewPoint(end), velocityX: 0 }
+    { state: State.BEGAN, ...getViewPoint(start) },
+    { state: State.ACTIVE, ...getViewPoint(start), translationX: 0 },
+    { state: State.ACTIVE, ...getViewPoint(end), translationX: getViewPoint(end).x - getViewPoint(start).x },
+    { state: endState, ...getViewPoint(end), velocityX: 0 }
   ]);
 
 const renderGenogram = async ({ people = PEOPLE, relations = RELATIONS, hasScreenReader = false } = {}) => {
@@ -70,7 +70,7 @@ const renderCanvas = async (selectedPerson?) => {
   const services = await renderGenogram();
   const { onLayout } = (await screen.findByTestId('genogram-visible-area')).props;
   await act(async () => onLayout({ nativeEvent: { layout: VISIBLE_SIZE } }));
-  if (selectedPerson) await fireGesture('genogram-tap', [toViewPoint(selectedPerson)]);
+  if (selectedPerson) await fireGesture('genogram-tap', [getViewPoint(selectedPerson)]);
   return services;
 };
 
@@ -108,7 +108,7 @@ describe('the canvas', () => {
     await renderCanvas();
     await firePan({ x: 0, y: 192 }, { x: 50, y: 192 });
     const { transform } = screen.UNSAFE_getByType(Group).props;
-    await waitFor(() => expect(transform.get()[0].translateX).toBeCloseTo(toViewPoint({ x: 50, y: 0 }).x));
+    await waitFor(() => expect(transform.get()[0].translateX).toBeCloseTo(getViewPoint({ x: 50, y: 0 }).x));
   });
 
   it('undoes a move without reverting notes that changed meanwhile', async () => {
@@ -131,7 +131,7 @@ describe('the canvas', () => {
   it('names the cause when a relation would make somebody their own ancestor', async () => {
     await renderCanvas(ANA);
     await pressControl('Connect');
-    await fireGesture('genogram-tap', [toViewPoint(BEN)]);
+    await fireGesture('genogram-tap', [getViewPoint(BEN)]);
     await pressControl('Parent', 'radio');
     await pressControl('Save');
     expect(await screen.findByText('This connection would make someone their own ancestor.')).toBeOnTheScreen();
@@ -149,7 +149,7 @@ describe('the person form', () => {
   it('keeps the typed text when the sheet is dismissed', async () => {
     await renderCanvas(ANA);
     await pressControl('Edit');
-    await typeText('Notes', 'Sang in a choir');
+    await enterText('Notes', 'Sang in a choir');
     await pressControl('Close');
     await pressControl('Edit');
     expect(await screen.findByDisplayValue('Sang in a choir')).toBeOnTheScreen();
@@ -158,7 +158,7 @@ describe('the person form', () => {
   it('keeps how a new relative is related when the sheet is dismissed', async () => {
     await renderCanvas(ANA);
     await pressControl('Add child');
-    await typeText('Name', 'Dee');
+    await enterText('Name', 'Dee');
     await pressControl('Adoption', 'radio');
     await pressControl('Close');
     await pressControl('Add child');
@@ -170,7 +170,7 @@ describe('the person form', () => {
   it('keeps notes that changed while it was open as an earlier version', async () => {
     await renderCanvas(ANA);
     await pressControl('Edit');
-    await typeText('Notes', 'From the phone');
+    await enterText('Notes', 'From the phone');
     await act(() => updateRecord('genogramPerson', 'Ana', (person) => ({ ...person, notes: 'From the tablet' })));
     await saveForm();
     expect(findPersonRecord('Ana')).toMatchObject({
@@ -182,7 +182,7 @@ describe('the person form', () => {
   it('says so when the device cannot store the person', async () => {
     const { storage } = await renderCanvas(ANA);
     await pressControl('Add child');
-    await typeText('Name', 'Dee');
+    await enterText('Name', 'Dee');
     jest.spyOn(storage, 'setItems').mockRejectedValue(new Error('database or disk is full'));
     await pressControl('Save');
     expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();

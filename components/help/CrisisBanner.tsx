@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import chevronRightIcon from '@iconify-icons/mdi/chevron-right';
 import supportIcon from '@iconify-icons/mdi/hand-heart-outline';
 import { mentionsCrisis } from '@leeward/domain';
@@ -15,12 +15,7 @@ export const CrisisBanner = ({ text }: { text: string }) => {
   const { t } = useTranslation('help');
   const navigation = useNavigation();
   const isVisible = useDebouncedMatch(text, mentionsCrisis);
-  const announcement = `${t('banner.title')}. ${t('banner.message')}`;
-
-  // On phones the alert role alone announces nothing.
-  useEffect(() => {
-    if (isVisible) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [isVisible, announcement]);
+  useAnnouncement(isVisible ? `${t('banner.title')}. ${t('banner.message')}` : undefined);
 
   if (!isVisible) return null;
 

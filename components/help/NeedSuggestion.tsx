@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { NEED_APPEARANCE } from '@/components/first-aid/needAppearance';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { FirstAidNeed } from '@leeward/domain';
 import { useNavigation } from '@react-navigation/native';
 
@@ -14,9 +14,7 @@ export const NeedSuggestion = ({ need }: { need: FirstAidNeed }) => {
   const title = t(`firstAid:needs.${need}`);
   const subtitle = t('needFinder.suggestion');
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${subtitle}: ${title}`);
-  }, [title, subtitle]);
+  useAnnouncement(`${subtitle}: ${title}`);
 
   const openNeed = () => {
     Keyboard.dismiss();

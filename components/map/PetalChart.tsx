@@ -1,32 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { COLORS } from '@/constants/tokens';
 import { type Pattern, PATTERNS, type PatternScores } from '@leeward/domain';
 
-import { CHART_RADIUS, createPetalPath } from './petalLayout';
+import { CHART_RADIUS } from './petalLayout';
+import { Petals } from './Petals';
 
 const RING_FRACTIONS = [1 / 3, 2 / 3, 1];
 const EXTENT = CHART_RADIUS + 1;
 
 type Props = { scores: PatternScores };
 
-const Petals = ({ scores }: Props) => (
+const Plot = ({ scores }: Props) => (
   <View aria-hidden className="aspect-square w-[46%]">
     <Svg width="100%" height="100%" viewBox={`${-EXTENT} ${-EXTENT} ${EXTENT * 2} ${EXTENT * 2}`}>
       {RING_FRACTIONS.map((fraction) => (
         <Circle key={fraction} r={CHART_RADIUS * fraction} stroke={COLORS.line} fill="none" />
       ))}
-      {PATTERNS.map((pattern, index) => (
-        <Path
-          key={pattern}
-          d={createPetalPath(scores[pattern])}
-          fill={COLORS[pattern]}
-          transform={`rotate(${index * 90})`}
-        />
-      ))}
+      <Petals scores={scores} />
     </Svg>
   </View>
 );
@@ -49,7 +43,7 @@ export const PetalChart = ({ scores }: Props) => {
   if (isLargeText) {
     return (
       <View className="items-center">
-        <Petals scores={scores} />
+        <Plot scores={scores} />
         {PATTERNS.map((pattern) => renderLabel(pattern))}
       </View>
     );
@@ -59,7 +53,7 @@ export const PetalChart = ({ scores }: Props) => {
       {renderLabel('fight', 'text-center')}
       <View className="-mx-3 flex-row items-center gap-2">
         {renderLabel('fawn', 'flex-1 text-right')}
-        <Petals scores={scores} />
+        <Plot scores={scores} />
         {renderLabel('flight', 'flex-1')}
       </View>
       {renderLabel('freeze', 'text-center')}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { applyOpacity } from '@/constants/tokens';
 import type { BreathCue } from '@leeward/domain';
 
@@ -46,7 +47,7 @@ type Props = { cues: BreathCue[]; size: number };
 export const BreathPacer = ({ cues, size }: Props) => {
   const { t } = useTranslation('player');
   const { phase, remainingSec, fullness, isPlaying } = useBreathPacer(cues);
-  const isCompact = size < COMPACT_SIZE * useWindowDimensions().fontScale;
+  const isCompact = size < COMPACT_SIZE * useFontScale();
   const ringSize = isCompact ? size * COMPACT_RING_SCALE : size;
   const label = phase && t(`phases.${phase}`);
 

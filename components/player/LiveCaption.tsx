@@ -3,13 +3,15 @@ import { Text } from '@/components/ui/Text';
 import { usePlaybackStore } from '@/stores/playback/playbackStore';
 import { findCurrentCue, type Timeline } from '@leeward/domain';
 
-const LINGER_SEC = 4;
+const CAPTION_HIDE_DELAY_SEC = 4;
 const SHORT_WINDOW_HEIGHT = 720;
 
 type Props = Pick<Timeline, 'captions'> & { isOverVideo?: boolean };
 
 export const LiveCaption = ({ captions, isOverVideo }: Props) => {
-  const text = usePlaybackStore(({ positionSec }) => findCurrentCue(captions, positionSec, LINGER_SEC)?.text);
+  const text = usePlaybackStore(
+    ({ positionSec }) => findCurrentCue(captions, positionSec, CAPTION_HIDE_DELAY_SEC)?.text
+  );
   const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
   if (isOverVideo) {

@@ -34,7 +34,7 @@ export const PlayerHeader = ({ item }: { item: ContentItem }) => {
       <BackButton />
       <View className="flex-1">
         {item.type === 'video' && (
-          <Text role="heading" variant="strong" numberOfLines={2}>
+          <Text role="heading" variant="header" numberOfLines={2}>
             {item.title}
           </Text>
         )}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { RadioChips } from '@/components/ui/RadioGroup';
 import { Text } from '@/components/ui/Text';
 import { showSaveError } from '@/hooks/showSaveError';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -24,17 +24,14 @@ const RatingPrompt = ({ completionId, selectedRating }: RatingProps) => {
   return (
     <Card className="items-center gap-1">
       <Text variant="strong">{t('end.question')}</Text>
-      <View role="radiogroup" aria-label={t('end.question')} className="flex-row flex-wrap justify-center gap-x-2">
-        {COMPLETION_RATINGS.map((rating) => (
-          <Chip
-            key={rating}
-            role="radio"
-            label={t(`ratings.${rating}`)}
-            isSelected={rating === selectedRating}
-            onPress={() => saveRating(rating)}
-          />
-        ))}
-      </View>
+      <RadioChips
+        label={t('end.question')}
+        options={COMPLETION_RATINGS}
+        value={selectedRating}
+        getOptionLabel={(rating) => t(`ratings.${rating}`)}
+        onChange={saveRating}
+        className="justify-center"
+      />
       <Text aria-live="polite" variant="small" color="mist" className="text-center">
         {t(`end.replies.${selectedRating ?? 'unrated'}`)}
       </Text>

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { RadioOption } from '@/components/ui/RadioOption';
+import { RadioRows } from '@/components/ui/RadioGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { usePlaybackStore } from '@/stores/playback/playbackStore';
@@ -29,16 +28,13 @@ export const SleepTimerOption = () => {
       />
       <Sheet isOpen={isOpen} title={t('sleepTimer.title')} onClose={() => setIsOpen(false)}>
         <Text color="mist">{t('sleepTimer.hint')}</Text>
-        <View role="radiogroup" aria-label={t('sleepTimer.title')} className="gap-2">
-          {[...SLEEP_TIMER_MINUTES, null].map((minutes) => (
-            <RadioOption
-              key={minutes ?? 'off'}
-              label={minutes ? t('sleepTimer.minutes', { minutes }) : t('sleepTimer.off')}
-              isSelected={minutes === selectedMinutes}
-              onPress={() => selectMinutes(minutes)}
-            />
-          ))}
-        </View>
+        <RadioRows
+          label={t('sleepTimer.title')}
+          options={[...SLEEP_TIMER_MINUTES, null]}
+          value={selectedMinutes}
+          getOptionLabel={(minutes) => (minutes ? t('sleepTimer.minutes', { minutes }) : t('sleepTimer.off'))}
+          onChange={selectMinutes}
+        />
       </Sheet>
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
+import { RadioChips } from '@/components/ui/RadioGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
@@ -53,17 +54,13 @@ export const SoundscapeOption = () => {
       <Chip label={soundscape?.title ?? t('soundscape.add')} isSelected={soundscape !== null} onPress={openSheet} />
       <Sheet isOpen={isOpen} title={t('soundscape.title')} onClose={() => setIsOpen(false)}>
         <Text color="mist">{t('soundscape.hint')}</Text>
-        <View role="radiogroup" aria-label={t('soundscape.title')} className="flex-row flex-wrap gap-x-2">
-          {[null, ...sounds].map((sound) => (
-            <Chip
-              key={sound?.id ?? 'none'}
-              role="radio"
-              label={sound?.title ?? t('soundscape.none')}
-              isSelected={sound?.id === soundscape?.id}
-              onPress={() => setSoundscape(sound)}
-            />
-          ))}
-        </View>
+        <RadioChips
+          label={t('soundscape.title')}
+          options={[null, ...sounds]}
+          value={soundscape && sounds.find(({ id }) => id === soundscape.id)}
+          getOptionLabel={(sound) => sound?.title ?? t('soundscape.none')}
+          onChange={setSoundscape}
+        />
         {errorCode && <Notice isError message={t(`problems.${errorCode}.message`)} />}
         <SoundscapeVolume />
       </Sheet>

@@ -5,7 +5,7 @@ const MAX_SIZE = 300;
 
 type Props = { renderContent: (size: number) => ReactNode };
 
-/** Takes the free height of the screen and centres the largest square that fits in it. */
+/** Takes the free height of the screen and centers the largest square that fits in it. */
 export const SquareStage = ({ renderContent }: Props) => {
   const [size, setSize] = useState(0);
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>

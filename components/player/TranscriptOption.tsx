@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { LabeledCard } from '@/components/ui/LabeledCard';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -22,14 +22,11 @@ const Block = ({ block }: { block: TranscriptBlock }) => {
       return <Text>{block.text}</Text>;
     case 'breathing':
       return (
-        <Card tint="sea" className="gap-1">
-          <Text variant="overline" color="sea">
-            {t('transcript.breaths', { count: block.repeatCount })}
-          </Text>
+        <LabeledCard tint="sea" label={t('transcript.breaths', { count: block.repeatCount })}>
           {block.phases.map(({ phase, seconds }, index) => (
             <Text key={index}>{t('transcript.phase', { phase: t(`phases.${phase}`), count: seconds })}</Text>
           ))}
-        </Card>
+        </LabeledCard>
       );
   }
 };

@@ -1,36 +1,25 @@
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/constants/tokens';
 import { useTimeline } from '@/hooks/useTimeline';
 import { usePlaybackStore } from '@/stores/playback/playbackStore';
 import { type ContentItem, findStartedCueIndex, type Timeline } from '@leeward/domain';
 
+import { CoverHalo } from './CoverHalo';
 import { LiveCaption } from './LiveCaption';
 import { PlayerLayout } from './PlayerLayout';
 import { VideoSurface } from './playerViews';
+import { SquareStage } from './SquareStage';
 
 /** Darkens the video behind the text. */
-const Scrim = () => {
-  const gradientId = useId();
-  return (
-    <View aria-hidden className="absolute inset-0">
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={COLORS.night} stopOpacity={0.7} />
-            <Stop offset="0.25" stopColor={COLORS.night} stopOpacity={0} />
-            <Stop offset="0.55" stopColor={COLORS.night} stopOpacity={0} />
-            <Stop offset="0.78" stopColor={COLORS.night} stopOpacity={0.92} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-};
+const SCRIM_STOPS = [
+  { offset: 0, color: COLORS.night, opacity: 0.7 },
+  { offset: 0.25, color: COLORS.night, opacity: 0 },
+  { offset: 0.55, color: COLORS.night, opacity: 0 },
+  { offset: 0.78, color: COLORS.night, opacity: 0.92 }
+];
 
 const StepHeading = ({ steps }: Pick<Timeline, 'steps'>) => {
   const { t } = useTranslation('player');
@@ -49,16 +38,19 @@ const StepHeading = ({ steps }: Pick<Timeline, 'steps'>) => {
 
 export const VideoPlayerView = ({ item }: { item: ContentItem }) => {
   const { timeline } = useTimeline(item);
+  // The video has no frame to show until it first plays.
+  const isBeforeStart = usePlaybackStore(({ status, positionSec }) => status !== 'playing' && positionSec === 0);
   const background = (
     <>
       <VideoSurface />
-      <Scrim />
+      <Gradient stops={SCRIM_STOPS} />
     </>
   );
   return (
     <PlayerLayout item={item} background={background}>
       <View className="grow gap-1">
         <StepHeading steps={timeline.steps} />
+        {isBeforeStart && <SquareStage renderContent={(size) => <CoverHalo coverUrl={item.coverUrl} size={size} />} />}
       </View>
       <LiveCaption captions={timeline.captions} isOverVideo />
     </PlayerLayout>

@@ -7,7 +7,8 @@ import { createMemoryStorage } from '@/test/support/createMemoryStorage';
 import { mockApi } from '@/test/support/mockApi';
 import { renderScreen } from '@/test/support/renderScreen';
 import { TEST_USER } from '@/test/support/testServices';
-import { PREMIUM_PRODUCT_IDS } from '@leeward/domain';
+import { pressControl } from '@/test/support/writingActions';
+import { DAY_MS, PREMIUM_PRODUCT_IDS } from '@leeward/domain';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
@@ -16,7 +17,6 @@ import { SubscriptionSection } from './SubscriptionSection';
 
 jest.mock('@/services/storage/storage', () => ({ storage: null }));
 
-const DAY_MS = 86_400_000;
 const EXPIRES_AT_MS = Date.parse(SUBSCRIBER.premiumExpiresAt);
 const ACTIVE_STATUS = 'Active until 15 March 2099';
 const ENDED_STATUS = 'Premium ended on 15 March 2099';
@@ -48,8 +48,6 @@ const createApi = (statusFields = {}) => {
   };
 };
 
-const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
-
 beforeEach(() => useServerClockStore.setState({ reading: null }));
 
 describe('the paywall', () => {
@@ -63,7 +61,7 @@ describe('the paywall', () => {
 
   it('opens the requested lesson after a purchase', async () => {
     await renderPaywall(createBilling());
-    await pressButton('Subscribe for £7.99 a month');
+    await pressControl('Subscribe for £7.99 a month');
 
     expect(await screen.findByText('Route: Lesson')).toBeOnTheScreen();
   });
@@ -72,14 +70,14 @@ describe('the paywall', () => {
     const purchase = jest.fn().mockResolvedValue({ status: 'cancelled' });
     await renderPaywall({ ...createBilling(), purchase });
     await fireEventAsync.press(await screen.findByRole('radio', { name: '£49.99 a year · save 47%' }));
-    await pressButton('Subscribe for £49.99 a year');
+    await pressControl('Subscribe for £49.99 a year');
 
     expect(purchase).toHaveBeenCalledWith(PREMIUM_PRODUCT_IDS.yearly, TEST_USER.id);
   });
 
   it('stays open without a message after a cancelled purchase', async () => {
     await renderPaywall(createBilling('cancelled'));
-    await pressButton(/Subscribe/);
+    await pressControl(/Subscribe/);
 
     expect(await screen.findByRole('button', { name: /Subscribe/, disabled: false })).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).toBeNull();
@@ -90,7 +88,7 @@ describe('the paywall', () => {
     ['pending', /waiting for approval/]
   ])('stays open and explains a %s purchase', async (purchaseStatus, expectedMessage) => {
     await renderPaywall(createBilling(purchaseStatus));
-    await pressButton(/Subscribe/);
+    await pressControl(/Subscribe/);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -98,14 +96,14 @@ describe('the paywall', () => {
   it('stays open if the server refuses the purchase', async () => {
     const refusePurchase = () => ({ status: 409, data: { code: 'purchase_in_use' } });
     await renderPaywall(createBilling(), { ...createApi(), 'POST /me/purchases': refusePurchase });
-    await pressButton(/Subscribe/);
+    await pressControl(/Subscribe/);
 
     expect(await screen.findByText(/belongs to another Leeward account/)).toBeOnTheScreen();
   });
 
   it('delivers a paid purchase once the server is reachable again', async () => {
     await renderPaywall(createBilling(), {});
-    await pressButton(/Subscribe/);
+    await pressControl(/Subscribe/);
     await screen.findByText('Your payment went through');
 
     mockApi(createApi());
@@ -123,14 +121,14 @@ describe('the paywall', () => {
 
   it('restores a purchase that an earlier account made', async () => {
     await renderPaywall(await createBillingWithPurchase('deleted-user'));
-    await pressButton('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(await screen.findByText('Route: Lesson')).toBeOnTheScreen();
   });
 
   it('says so if there is nothing to restore', async () => {
     await renderPaywall(createBilling());
-    await pressButton('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(await screen.findByText(/no active subscription/)).toBeOnTheScreen();
   });
@@ -139,7 +137,7 @@ describe('the paywall', () => {
     const billing = createBilling();
     jest.spyOn(billing, 'getPlans').mockRejectedValueOnce(new Error('The store is unreachable.'));
     await renderPaywall(billing);
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findAllByRole('radio')).toHaveLength(2);
   });
@@ -190,7 +188,7 @@ describe('the check at launch', () => {
   it('links to the store of the purchase', async () => {
     jest.mocked(Linking.openURL).mockResolvedValue(true);
     await renderScreen(SettingsAtLaunch, { api: createApi({ user: SUBSCRIBER, store: 'google_play' }) });
-    await pressButton('Manage or cancel');
+    await pressControl('Manage or cancel');
 
     expect(Linking.openURL).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');
   });

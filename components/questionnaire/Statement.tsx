@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { selectionAsync } from 'expo-haptics';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { RadioRows } from '@/components/ui/RadioGroup';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 
 import { ANSWER_VALUES, getAnswerLabel } from './answerLabels';
 
@@ -11,7 +11,7 @@ type Props = { text: string; answer: number | undefined; onAnswer: (answer: numb
 
 export const Statement = ({ text, answer, onAnswer }: Props) => {
   // Screen reader focus stays on the answers when the statement changes.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(text);
 
   const selectAnswer = (value: number) => {
     void selectionAsync();

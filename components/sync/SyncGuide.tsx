@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { TitleBlock } from '@/components/ui/TitleBlock';
 import phoneIcon from '@iconify-icons/mdi/cellphone-check';
 import devicesIcon from '@iconify-icons/mdi/devices';
 import historyIcon from '@iconify-icons/mdi/history';
@@ -22,12 +22,7 @@ export const SyncGuide = () => {
         {TOPICS.map(({ key, icon, color }) => (
           <View key={key} className="flex-row gap-3">
             <IconBadge icon={icon} color={color} />
-            <View className="flex-1">
-              <Text variant="strong">{t(`guide.${key}.title`)}</Text>
-              <Text variant="small" color="mist">
-                {t(`guide.${key}.message`)}
-              </Text>
-            </View>
+            <TitleBlock title={t(`guide.${key}.title`)} subtitle={t(`guide.${key}.message`)} className="flex-1" />
           </View>
         ))}
       </Card>

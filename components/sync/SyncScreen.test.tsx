@@ -3,7 +3,8 @@ import { syncNow } from '@/hooks/useSyncStatus';
 import { createSyncWorld } from '@/test/simulation/syncWorld';
 import { createEntryData } from '@/test/support/recordFixtures';
 import { renderScreen } from '@/test/support/renderScreen';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { pressControl } from '@/test/support/writingActions';
+import { act, screen } from '@testing-library/react-native';
 
 import { EarlierVersionsButton } from './EarlierVersionsButton';
 import { SyncScreen } from './SyncScreen';
@@ -18,13 +19,11 @@ const renderSynced = async (component) => {
   await act(syncNow);
 };
 
-const pressButton = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
-
 const saveLocalEntry = () =>
   act(() => saveRecord('journalEntry', 'entry', createEntryData({ situation: 'Local text' })));
 
 /** Another device makes a later write for each of `laterValues` before the local entry is sent. */
-const loseConflict = async (...laterValues) => {
+const createLostConflict = async (...laterValues) => {
   await saveLocalEntry();
   world.advanceMinutes(10);
   const otherDevice = world.createDevice();
@@ -50,20 +49,20 @@ describe('a refused change', () => {
   });
 
   it('opens in its editor', async () => {
-    await pressButton('Edit');
+    await pressControl('Edit');
     expect(screen.getByText('Route: JournalEditor')).toBeVisible();
   });
 
   it('can be retried', async () => {
-    await pressButton('Try again');
+    await pressControl('Try again');
     expect(await screen.findByText('Everything is synced')).toBeVisible();
   });
 });
 
 it('restores an edit that lost to a deletion', async () => {
   await renderSynced(SyncScreen);
-  await loseConflict(createEntryData(), null);
-  await pressButton('Bring it back');
+  await createLostConflict(createEntryData(), null);
+  await pressControl('Bring it back');
   await act(syncNow);
   expect(await world.listServerRecords()).toMatchObject([{ data: { situation: 'Local text' } }]);
 });
@@ -73,7 +72,7 @@ it('says in the status line that a change is only on the device after a failed s
   await saveLocalEntry();
   handleSync.mockResolvedValue({ status: 503 });
   await act(syncNow);
-  await pressButton('1 change saved on this device only');
+  await pressControl('1 change saved on this device only');
   expect(screen.getByText('Route: Sync')).toBeVisible();
 });
 
@@ -90,13 +89,13 @@ describe('earlier versions in an editor', () => {
       />
     );
     await renderSynced(Editor);
-    await loseConflict(createEntryData());
-    await pressButton('Show 1 earlier version');
+    await createLostConflict(createEntryData());
+    await pressControl('Show 1 earlier version');
   };
 
   it('passes the restored data to the editor', async () => {
     await expandVersions(false);
-    await pressButton('Restore');
+    await pressControl('Restore');
     expect(onRestore).toHaveBeenCalledWith(createEntryData({ situation: 'Local text' }));
   });
 

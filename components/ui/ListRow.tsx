@@ -4,10 +4,9 @@ import type { ColorName } from '@/constants/tokens';
 import chevronRightIcon from '@iconify-icons/mdi/chevron-right';
 
 import { Icon, type IconData } from './Icon';
-import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 import { useIsLargeText } from './useIsLargeText';
-
-const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3.5 px-4 py-3';
+import { clsx } from 'clsx';
 
 type Props = {
   title: string;
@@ -21,26 +20,18 @@ type Props = {
 
 export const ListRow = ({ title, subtitle, icon, color, onPress, trailing }: Props) => {
   const isLargeText = useIsLargeText();
+  const rowClasses = clsx('min-h-14 flex-row items-center py-3', isLargeText ? 'gap-1 pl-4 pr-2' : 'gap-3.5 px-4');
   const content = (
     <>
       {icon && !isLargeText && <Icon icon={icon} color={color ?? 'mist'} />}
-      <View className="flex-1">
-        <Text variant="strong" color={color}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color="mist">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <TitleBlock title={title} subtitle={subtitle} color={color} className="flex-1" />
       {trailing ?? (onPress && <Icon icon={chevronRightIcon} color="mist" />)}
     </>
   );
 
-  if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
+  if (!onPress) return <View className={rowClasses}>{content}</View>;
   return (
-    <Pressable role="button" onPress={() => onPress()} className={`${ROW_CLASSES} active:bg-raised`}>
+    <Pressable role="button" onPress={() => onPress()} className={clsx(rowClasses, 'active:bg-raised')}>
       {content}
     </Pressable>
   );

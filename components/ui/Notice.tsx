@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { applyOpacity } from '@/constants/tokens';
 import { getErrorMessage } from '@/utils/errorMessages';
 import alertIcon from '@iconify-icons/mdi/alert-circle-outline';
@@ -7,16 +6,14 @@ import informationIcon from '@iconify-icons/mdi/information-outline';
 
 import { Icon, type IconData } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = { message: string; isError?: boolean; icon?: IconData };
 
 export const Notice = ({ message, isError, icon = isError ? alertIcon : informationIcon }: Props) => {
   const color = isError ? 'danger' : 'mist';
 
-  // On phones the alert role alone announces nothing.
-  useEffect(() => {
-    if (isError) AccessibilityInfo.announceForAccessibility(message);
-  }, [isError, message]);
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <View className="flex-row gap-2.5 rounded-control p-3" style={{ backgroundColor: applyOpacity(color, 0.1) }}>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useIsHiddenByLock } from '@/hooks/useAppLock';
 
-import { GestureRoot } from './GestureRoot';
 import { AppSwitcherCover } from './AppSwitcherCover';
+import { GestureRoot } from './GestureRoot';
 
 type Props = { label: string; onClose: () => void; children: ReactNode };
 
@@ -23,7 +23,10 @@ export const Overlay = ({ label, onClose, children }: Props) => {
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureRoot>
         <KeyboardAvoidingView behavior="padding" className="flex-1">
-          <View className="flex-1">{children}</View>
+          {/* A browser's focus trap focuses the first focusable element, which must not be the backdrop. */}
+          <View tabIndex={-1} className="flex-1 web:shadow-none web:outline-none">
+            {children}
+          </View>
         </KeyboardAvoidingView>
       </GestureRoot>
       <AppSwitcherCover />

@@ -1,11 +1,11 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { clsx } from 'clsx';
 import checkedIcon from '@iconify-icons/mdi/check-circle';
 import uncheckedIcon from '@iconify-icons/mdi/circle-outline';
 
 import { createCheckableProps } from './createCheckableProps';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 
 type Props = { label: string; description?: string; isSelected: boolean; onPress: () => void };
 
@@ -18,13 +18,6 @@ export const RadioOption = ({ label, description, isSelected, onPress }: Props) 
     )}
   >
     <Icon icon={isSelected ? checkedIcon : uncheckedIcon} size={22} color={isSelected ? 'sea' : 'outline'} />
-    <View className="flex-1">
-      <Text variant="strong">{label}</Text>
-      {description ? (
-        <Text variant="small" color="mist">
-          {description}
-        </Text>
-      ) : null}
-    </View>
+    <TitleBlock title={label} subtitle={description} className="flex-1" />
   </Pressable>
 );

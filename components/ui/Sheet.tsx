@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import closeIcon from '@iconify-icons/mdi/close';
@@ -22,21 +22,9 @@ export const Sheet = ({ isOpen, title, onClose, children }: Props) => {
   const insets = useSafeAreaInsets();
   if (!isOpen) return null;
 
-  const handleBackdropRelease = (event: GestureResponderEvent) => {
-    // Otherwise a browser follows the touch with a click on the screen below.
-    event.preventDefault();
-    onClose();
-  };
-
   return (
     <Overlay label={title} onClose={onClose}>
-      {/* Not a Pressable, which a browser's focus trap would focus although it is hidden from screen readers. */}
-      <View
-        aria-hidden
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={handleBackdropRelease}
-        className="absolute inset-0 bg-black/60"
-      />
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} className="absolute inset-0 bg-black/60" />
       <View pointerEvents="box-none" className="w-full max-w-content flex-1 self-center">
         <BottomSheet
           enablePanDownToClose

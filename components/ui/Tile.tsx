@@ -1,12 +1,11 @@
-import { View } from 'react-native';
+import { clsx } from 'clsx';
 import { type ColorName, COLORS } from '@/constants/tokens';
 
 import { Card } from './Card';
-import { Icon, type IconData } from './Icon';
-import { Text } from './Text';
 import { Gradient } from './Gradient';
+import { Icon, type IconData } from './Icon';
+import { TitleBlock } from './TitleBlock';
 import { useIsLargeText } from './useIsLargeText';
-import { clsx } from 'clsx';
 
 type Props = { icon: IconData; color: ColorName; title: string; subtitle?: string; onPress: () => void };
 
@@ -24,14 +23,7 @@ export const Tile = ({ icon, color, title, subtitle, onPress }: Props) => {
     >
       <Gradient stops={tintStops} slant={0.6} />
       <Icon icon={icon} color={color} size={32} />
-      <View>
-        <Text variant="strong">{title}</Text>
-        {subtitle ? (
-          <Text variant="small" color="mist">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <TitleBlock title={title} subtitle={subtitle} />
     </Card>
   );
 };

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import lifebuoyIcon from '@iconify-icons/mdi/lifebuoy';
 import { useNavigation } from '@react-navigation/native';
 
-const MOON = { xPercent: 66, yPercent: 46, radius: 34 };
+const MOON = { xPercent: 66, yPercent: 52, radius: 34 };
 
 type Props = { message: string; sceneAction?: ReactNode; children: ReactNode; footer: ReactNode };
 

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { createPetalPath } from '@/components/map/petalLayout';
+import { Petals } from '@/components/map/Petals';
 import { PersonFigure } from '@/components/ui/PersonFigure';
 import { COLORS } from '@/constants/tokens';
-import { PATTERNS } from '@leeward/domain';
 
 const STROKE = { fill: 'none', stroke: COLORS.moon, strokeWidth: 2.5, strokeLinecap: 'round' } as const;
-const PETAL_LENGTHS = { fight: 76, flight: 48, freeze: 38, fawn: 60 };
+const EXAMPLE_SCORES = { fight: 76, flight: 48, freeze: 38, fawn: 60 };
 
 // Extends past the viewBox, to reach the edges of a wide card.
 const GROUND_PATH = 'M-400 310H-60C40 310 80 278 160 278S280 310 380 310H720V321H-400Z';
@@ -30,14 +29,7 @@ export const MapIllustration = () => (
           strokeOpacity={0.35}
         />
       ))}
-      {PATTERNS.map((pattern, index) => (
-        <Path
-          key={pattern}
-          d={createPetalPath(PETAL_LENGTHS[pattern])}
-          fill={COLORS[pattern]}
-          transform={`rotate(${index * 90})`}
-        />
-      ))}
+      <Petals scores={EXAMPLE_SCORES} />
     </G>
     <PersonFigure x={112} y={286} color="sea" tilt={4} />
     <Path {...STROKE} strokeWidth={4} d="M204 286V202" />

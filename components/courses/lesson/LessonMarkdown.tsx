@@ -29,7 +29,7 @@ const renderList: RenderFunction = ({ key }, children) => (
   </View>
 );
 
-const renderProse: RenderFunction = ({ key }, children, ancestors) => {
+const renderTextGroup: RenderFunction = ({ key }, children, ancestors) => {
   if (ancestors.some(isHeading)) return children;
   const isQuotation = ancestors.some(({ type }) => type === 'blockquote');
   return (
@@ -48,7 +48,7 @@ const RULES: RenderRules = {
     </View>
   ),
   paragraph: (_node, children) => children,
-  textgroup: renderProse,
+  textgroup: renderTextGroup,
   text: ({ content }) => content,
   softbreak: () => ' ',
   // The library ends the enclosing Text at a hard break, and a string outside a Text throws on a phone.

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { TitleBlock } from '@/components/ui/TitleBlock';
 import { showSaveError } from '@/hooks/showSaveError';
 import { completeLesson } from '@/hooks/useCourses';
 import { usePlayItem } from '@/hooks/usePlayItem';
@@ -29,12 +29,13 @@ export const LessonVideo = ({ lesson: { id, courseId, video } }: { lesson: Lesso
     <Card hasPadding={false} onPress={() => playItem(video)}>
       <CourseArtwork courseId={courseId} />
       <View className="flex-row items-center gap-3 px-4 py-3">
-        <View className="flex-1">
-          <Text variant="strong">{t(isWatched ? 'video.watchAgain' : 'video.watch')}</Text>
-          <Text variant="small" color="mist">
-            {t(video.audioLocale && video.audioLocale !== video.locale ? 'video.englishAudio' : 'video.narrated')}
-          </Text>
-        </View>
+        <TitleBlock
+          title={t(isWatched ? 'video.watchAgain' : 'video.watch')}
+          subtitle={t(
+            video.audioLocale && video.audioLocale !== video.locale ? 'video.englishAudio' : 'video.narrated'
+          )}
+          className="flex-1"
+        />
         <Icon icon={playIcon} color="sea" size={48} />
       </View>
     </Card>

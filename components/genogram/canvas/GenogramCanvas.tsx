@@ -35,7 +35,7 @@ export const GenogramCanvas = ({ ref, editor, visibleSize, highlightedIds, layOu
   const viewport = useFramedViewport(genogram, selectedPerson, getDiagramBounds(positions), visibleSize);
   const { previewedGenogram, dragPerson, dropPerson } = usePersonDrag(editor);
   const gesture = useCanvasGesture({ positions, viewport, onTap, onDrag: dragPerson, onDrop: dropPerson });
-  useWheelZoom(viewRef, viewport.zoomBy);
+  useWheelZoom(viewRef, viewport.zoomViewport);
   useImperativeHandle(ref, () => ({ fitToView: viewport.fitToView, zoomIn: () => viewport.zoomIn(selectedPerson) }));
 
   return (

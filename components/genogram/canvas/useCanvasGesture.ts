@@ -23,15 +23,15 @@ const DRAG_RADIUS = SYMBOL_RADIUS + 8;
 const TAP_SLOP = 8;
 
 export const useCanvasGesture = ({ positions, viewport, onTap, onDrag, onDrop }: Options) => {
-  const { getViewport, toDiagramPoint, panBy, startMomentum, zoomBy } = viewport;
-  /** The dragged person's id, and the offset from the finger to their centre. */
+  const { getViewport, getDiagramPoint, panViewport, startMomentum, zoomViewport } = viewport;
+  /** The dragged person's id, and the offset from the finger to their center. */
   const dragOffset = useSharedValue<PersonPosition | undefined>(undefined);
   const focalPoint = useSharedValue<Point>({ x: 0, y: 0 });
 
   const getDragPosition = (viewPoint: Point): PersonPosition | undefined => {
     'worklet';
     const offset = dragOffset.get();
-    const point = toDiagramPoint(viewPoint);
+    const point = getDiagramPoint(viewPoint);
     return offset && { id: offset.id, x: point.x + offset.x, y: point.y + offset.y };
   };
 
@@ -40,7 +40,7 @@ export const useCanvasGesture = ({ positions, viewport, onTap, onDrag, onDrop }:
     .maxDistance(TAP_SLOP)
     .onEnd((event) => {
       const radius = Math.max(TAP_RADIUS, MIN_TOUCH_SIZE / 2 / getViewport().scale);
-      scheduleOnRN(onTap, findNearestTarget(positions, toDiagramPoint(event), radius)?.id);
+      scheduleOnRN(onTap, findNearestTarget(positions, getDiagramPoint(event), radius)?.id);
     });
 
   const pan = Gesture.Pan()
@@ -49,15 +49,15 @@ export const useCanvasGesture = ({ positions, viewport, onTap, onDrag, onDrop }:
     .averageTouches(true)
     .onBegin((event) => {
       // Stops the momentum of the previous pan.
-      panBy(0, 0);
-      const point = toDiagramPoint(event);
+      panViewport(0, 0);
+      const point = getDiagramPoint(event);
       const target = findNearestTarget(positions, point, DRAG_RADIUS);
       dragOffset.set(target && { id: target.id, x: target.x - point.x, y: target.y - point.y });
     })
     .onChange((event) => {
       const position = getDragPosition(event);
       if (position) scheduleOnRN(onDrag, position);
-      else panBy(event.changeX, event.changeY);
+      else panViewport(event.changeX, event.changeY);
     })
     .onEnd((event, isCompleted) => {
       const position = getDragPosition(event);
@@ -77,7 +77,7 @@ export const useCanvasGesture = ({ positions, viewport, onTap, onDrag, onDrop }:
       const [first, second] = allTouches;
       if (first && second) focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
     })
-    .onChange(({ scaleChange }) => zoomBy(scaleChange, focalPoint.get()));
+    .onChange(({ scaleChange }) => zoomViewport(scaleChange, focalPoint.get()));
 
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
 };

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type Genogram, type GenogramPerson, getDiagramBounds, type Rectangle, type Size } from '@leeward/domain';
 
 import { useViewport } from './useViewport';
-import { getCentredViewport, getFittedViewport, getRevealingViewport, type Viewport } from './viewport';
+import { getCenteredViewport, getFittedViewport, getRevealingViewport, type Viewport } from './viewport';
 
 const MIN_LEGIBLE_SCALE = 0.45;
 const READING_SCALE = 0.7;
@@ -18,7 +18,7 @@ export const useFramedViewport = (
   const isLegibleWhenFitted = fittedViewport.scale >= MIN_LEGIBLE_SCALE;
   const focusPerson = selectedPerson ?? people.find(({ isSelf }) => isSelf);
   const defaultViewport =
-    isLegibleWhenFitted || !focusPerson ? fittedViewport : getCentredViewport(focusPerson, READING_SCALE, view);
+    isLegibleWhenFitted || !focusPerson ? fittedViewport : getCenteredViewport(focusPerson, READING_SCALE, view);
   const controls = useViewport(bounds, view, defaultViewport);
 
   // A counter, so that the fit uses the bounds of the render that follows an edit.
@@ -40,7 +40,7 @@ export const useFramedViewport = (
   const updateViewport = useEffectEvent(() => {
     const target = getTargetViewport();
     previousCounts.current = { fitRequestCount, personCount };
-    if (target) controls.animateTo(target);
+    if (target) controls.animateViewport(target);
   });
   useEffect(() => updateViewport(), [fitRequestCount, personCount, selectedPerson?.id, view.height]);
 

@@ -1,7 +1,7 @@
 import { clamp, useDerivedValue, useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
 import type { Point, Rectangle, Size } from '@leeward/domain';
 
-import { getCentredViewport, getFittedViewport, getPanLimits, type Viewport } from './viewport';
+import { getCenteredViewport, getFittedViewport, getPanLimits, type Viewport } from './viewport';
 
 const MAX_SCALE = 2;
 const MIN_SCALE = 0.3;
@@ -22,12 +22,12 @@ export const useViewport = (bounds: Rectangle, view: Size, initialViewport: View
     return { x: x.get(), y: y.get(), scale: scale.get() };
   };
 
-  const toDiagramPoint = (viewPoint: Point): Point => {
+  const getDiagramPoint = (viewPoint: Point): Point => {
     'worklet';
     return { x: (viewPoint.x - x.get()) / scale.get(), y: (viewPoint.y - y.get()) / scale.get() };
   };
 
-  const panBy = (deltaX: number, deltaY: number) => {
+  const panViewport = (deltaX: number, deltaY: number) => {
     'worklet';
     const limits = getPanLimits(bounds, scale.get(), view);
     x.set(clamp(x.get() + deltaX, limits.x[0], limits.x[1]));
@@ -42,22 +42,32 @@ export const useViewport = (bounds: Rectangle, view: Size, initialViewport: View
   };
 
   /** The diagram point under `focalPoint` stays there. */
-  const zoomBy = (factor: number, focalPoint: Point) => {
+  const zoomViewport = (factor: number, focalPoint: Point) => {
     'worklet';
-    const anchor = toDiagramPoint(focalPoint);
+    const anchor = getDiagramPoint(focalPoint);
     const nextScale = clamp(scale.get() * factor, minScale, MAX_SCALE);
     scale.set(nextScale);
-    panBy(focalPoint.x - anchor.x * nextScale - x.get(), focalPoint.y - anchor.y * nextScale - y.get());
+    panViewport(focalPoint.x - anchor.x * nextScale - x.get(), focalPoint.y - anchor.y * nextScale - y.get());
   };
 
-  const animateTo = (target: Viewport) => {
+  const animateViewport = (target: Viewport) => {
     x.set(withTiming(target.x));
     y.set(withTiming(target.y));
     scale.set(withTiming(target.scale));
   };
 
-  const zoomIn = (centre: Point = toDiagramPoint({ x: view.width / 2, y: view.height / 2 })) =>
-    animateTo(getCentredViewport(centre, Math.min(MAX_SCALE, scale.get() * ZOOM_STEP), view));
+  const zoomIn = (center: Point = getDiagramPoint({ x: view.width / 2, y: view.height / 2 })) =>
+    animateViewport(getCenteredViewport(center, Math.min(MAX_SCALE, scale.get() * ZOOM_STEP), view));
 
-  return { transform, scale, getViewport, toDiagramPoint, panBy, startMomentum, zoomBy, zoomIn, animateTo };
+  return {
+    transform,
+    scale,
+    getViewport,
+    getDiagramPoint,
+    panViewport,
+    startMomentum,
+    zoomViewport,
+    zoomIn,
+    animateViewport
+  };
 };

@@ -7,7 +7,7 @@ const MAX_FIT_SCALE = 1.2;
 const FIT_PADDING = 8;
 const MIN_VISIBLE_LENGTH = 80;
 
-export const getCentredViewport = (point: Point, scale: number, view: Size): Viewport => ({
+export const getCenteredViewport = (point: Point, scale: number, view: Size): Viewport => ({
   x: view.width / 2 - point.x * scale,
   y: view.height / 2 - point.y * scale,
   scale
@@ -15,8 +15,8 @@ export const getCentredViewport = (point: Point, scale: number, view: Size): Vie
 
 export const getFittedViewport = (bounds: Rectangle, view: Size): Viewport => {
   const getScale = (side: keyof Size) => Math.max(view[side] - 2 * FIT_PADDING, 1) / bounds[side];
-  const centre = { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 };
-  return getCentredViewport(centre, Math.min(MAX_FIT_SCALE, getScale('width'), getScale('height')), view);
+  const center = { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 };
+  return getCenteredViewport(center, Math.min(MAX_FIT_SCALE, getScale('width'), getScale('height')), view);
 };
 
 /** Returns `viewport` moved by the shortest distance that brings `area` into the view. */

@@ -9,7 +9,7 @@ import {
 
 import { createLineShape, createSymbolShapes } from './shapes';
 
-/** The shapes of each legend entry are centred on the origin and fit in a square with this side. */
+/** The shapes of each legend entry are centered on the origin and fit in a square with this side. */
 export const SAMPLE_SIZE = 60;
 
 const ORIGIN = { x: 0, y: 0 };

@@ -33,20 +33,20 @@ export const createLineShape = (style: LineStyle, polylines: Polyline[], opacity
   return { path: toSvgPath(polylines), stroke: applyOpacity(color, opacity), strokeWidth: STROKE_WIDTH, dash };
 };
 
-export const createSymbolShapes = (fields: SymbolFields, centre: Point, opacity = 1): Shape[] => {
+export const createSymbolShapes = (fields: SymbolFields, center: Point, opacity = 1): Shape[] => {
   const { gender = null, isSelf, isDeceased, stressPattern } = fields;
-  const outlinePath = createSymbolPath(gender, centre, SYMBOL_RADIUS);
+  const outlinePath = createSymbolPath(gender, center, SYMBOL_RADIUS);
   const outline = { stroke: applyOpacity(stressPattern ?? 'ink', opacity), strokeWidth: STROKE_WIDTH };
   return [
     { path: outlinePath, fill: COLORS.night },
     { path: outlinePath, fill: applyOpacity(stressPattern ?? 'outline', 0.22 * opacity), ...outline },
-    ...(isSelf ? [{ path: createSymbolPath(gender, centre, SYMBOL_RADIUS - SELF_OUTLINE_INSET), ...outline }] : []),
-    ...(isDeceased ? [{ path: createDeathCrossPath(gender, centre), ...outline }] : [])
+    ...(isSelf ? [{ path: createSymbolPath(gender, center, SYMBOL_RADIUS - SELF_OUTLINE_INSET), ...outline }] : []),
+    ...(isDeceased ? [{ path: createDeathCrossPath(gender, center), ...outline }] : [])
   ];
 };
 
-export const createHaloShapes = ({ gender = null }: SymbolFields, centre: Point): Shape[] => {
-  const path = createSymbolPath(gender, centre, HALO_RADIUS);
+export const createHaloShapes = ({ gender = null }: SymbolFields, center: Point): Shape[] => {
+  const path = createSymbolPath(gender, center, HALO_RADIUS);
   return [
     { path, stroke: applyOpacity('moon', 0.08), strokeWidth: 26 },
     { path, stroke: applyOpacity('moon', 0.16), strokeWidth: 14 },

@@ -1,9 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { translateErrorCode } from '@/utils/errorMessages';
 import { MAX_PERSON_COUNT } from '@leeward/domain';
 
@@ -91,11 +91,9 @@ export const GenogramSheet = ({ editor, stack }: Props) => {
   };
 
   const renderedPage = stack.page && renderPage(stack.page);
-  const pageTitle = renderedPage?.title;
+
   // A screen reader does not announce a change of content within one modal.
-  useEffect(() => {
-    if (pageTitle) AccessibilityInfo.announceForAccessibility(pageTitle);
-  }, [pageTitle]);
+  useAnnouncement(renderedPage?.title);
 
   if (!renderedPage) return null;
   return (

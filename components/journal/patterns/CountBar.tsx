@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { ValueBar } from '@/components/writing/ValueBar';
+import { LabeledValueBar } from '@/components/writing/ValueBar';
 import type { ColorName } from '@/constants/tokens';
 
 import { describeCountChange } from './patternTexts';
@@ -28,13 +28,7 @@ export const CountBar = ({ label, color, count, highestCount, previousCount, det
       onPress={() => onPress()}
       className="min-h-touch justify-center gap-1 px-4 py-2 active:bg-raised"
     >
-      <View className="flex-row justify-between gap-3">
-        <Text variant="strong" className="shrink">
-          {label}
-        </Text>
-        <Text variant="strong">{count}</Text>
-      </View>
-      <ValueBar fraction={count / highestCount} color={color} />
+      <LabeledValueBar label={label} value={count} maximumValue={highestCount} color={color} />
       {(detail ?? change) !== undefined && (
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="caption" color="mist">

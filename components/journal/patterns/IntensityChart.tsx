@@ -13,7 +13,7 @@ import {
   splitPeriod
 } from '@leeward/domain';
 
-import { AXIS_WIDTH, CHART_HEIGHT, createCurvePath, getIntensityY, placeIntensityPoints } from './intensityLayout';
+import { AXIS_WIDTH, CHART_HEIGHT, computeIntensityPoints, createCurvePath, getIntensityY } from './intensityLayout';
 import { formatDay, formatDayRange } from './patternTexts';
 
 const POINT_COUNT = 15;
@@ -29,7 +29,7 @@ export const IntensityChart = ({ period }: { period: JournalPeriod }) => {
   const renderSeries = (valence: EmotionValence) => {
     const color = COLORS[VALENCE_COLORS[valence]];
     const intensities = buckets.map(({ entries }) => getMeanIntensity(entries, valence));
-    const points = placeIntensityPoints(intensities, width);
+    const points = computeIntensityPoints(intensities, width);
     // Hollow points tell the two series apart without colour.
     const pointFill = valence === 'pleasant' ? COLORS.surface : color;
     return (

@@ -50,14 +50,14 @@ export const MapComparisonCard = ({ period, onSelect, scores }: PatternSectionPr
             onPress={() => onSelect({ title: label, filter: { pattern } })}
             className="min-h-touch justify-center gap-0.5 active:opacity-70"
           >
-            <View className="flex-row">
-              <Text variant="small" className="flex-1">
+            <View className="flex-row flex-wrap justify-between">
+              <Text variant="small" className="min-w-[20%]">
                 {score}
               </Text>
               <Text variant="smallStrong" color={pattern}>
                 {label}
               </Text>
-              <Text variant="small" className="flex-1 text-right">
+              <Text variant="small" className="min-w-[20%] text-right">
                 {t('patterns.map.share', { share })}
               </Text>
             </View>

@@ -10,7 +10,7 @@ export const getIntensityY = (intensity: number): number =>
   CHART_INSET + (1 - intensity / MAX_EMOTION_INTENSITY) * (CHART_HEIGHT - 2 * CHART_INSET);
 
 /** Spaces `intensities` evenly over `width`. A null has no point: days without entries are not days at 0. */
-export const placeIntensityPoints = (intensities: (number | null)[], width: number): Point[] => {
+export const computeIntensityPoints = (intensities: (number | null)[], width: number): Point[] => {
   const stepWidth = (width - AXIS_WIDTH - 2 * CHART_INSET) / (intensities.length - 1);
   return intensities.flatMap((intensity, index) =>
     intensity === null ? [] : [{ x: AXIS_WIDTH + CHART_INSET + index * stepWidth, y: getIntensityY(intensity) }]
