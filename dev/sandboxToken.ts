@@ -1,8 +1,6 @@
-import { PREMIUM_PRODUCT_IDS } from '@leeward/domain';
+import { DAY_MS, PREMIUM_PRODUCT_IDS } from '@leeward/domain';
 
 export const SANDBOX_STORE = 'sandbox';
-
-const DAY_MS = 86_400_000;
 
 const PLAN_DAY_COUNTS = new Map<string, number>([
   [PREMIUM_PRODUCT_IDS.monthly, 30],

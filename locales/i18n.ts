@@ -2,9 +2,6 @@ import { initReactI18next } from 'react-i18next';
 import { createInstance } from 'i18next';
 import { DEFAULT_LOCALE } from '@leeward/domain';
 
-// Hermes has no Intl.PluralRules, which i18next requires.
-import 'intl-pluralrules';
-
 import { en } from './en';
 import { es } from './es';
 
@@ -19,6 +16,7 @@ export const NAMESPACES = Object.keys(en) as (keyof typeof en)[];
 
 export const i18n = createInstance();
 
+// Hermes has no Intl.PluralRules, so i18next uses "one" and "other". A language with more forms needs a polyfill.
 void i18n.use(initReactI18next).init({
   resources: { en, es },
   lng: DEFAULT_LOCALE,
