@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowCard } from '@/components/ui/RowCard';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { useUser } from '@/hooks/useSession';
@@ -40,14 +41,12 @@ export const AccountScreen = () => {
         )}
         <ListRow icon={devicesIcon} title={t('otherDevices.action')} onPress={() => setOpenOverlay('devices')} />
       </ListGroup>
-      <ListGroup>
-        <ListRow
-          icon={deleteIcon}
-          color="danger"
-          title={t('deletion.action')}
-          onPress={() => setOpenOverlay('deletion')}
-        />
-      </ListGroup>
+      <RowCard
+        icon={deleteIcon}
+        color="danger"
+        title={t('deletion.action')}
+        onPress={() => setOpenOverlay('deletion')}
+      />
 
       <Sheet isOpen={openOverlay === 'name'} title={t('account.changeName')} onClose={closeOverlay}>
         <NameForm displayName={user.displayName} onSaved={closeOverlay} />

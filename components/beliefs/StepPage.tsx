@@ -34,12 +34,8 @@ export const StepPage = ({ step }: Props) => {
       <PageHeading title={question} subtitle={t(`steps.${step}.prompt`)} />
       <AnswerField step={step} />
       <View className="my-1 gap-1 border-l-2 border-outline pl-3">
-        <Text variant="overline" color="mist">
-          {t('example')}
-        </Text>
-        <Text variant="small" color="mist">
-          {t(`steps.${step}.example`)}
-        </Text>
+        <Text variant="overline">{t('example')}</Text>
+        <Text variant="small">{t(`steps.${step}.example`)}</Text>
       </View>
       {step === 'thought' && <StrengthFields isLastStep={false} />}
     </>

@@ -34,10 +34,10 @@ export const StrengthFields = ({ isLastStep }: { isLastStep: boolean }) => {
       <StrengthSlider name="strengthBefore" label={t(isLastStep ? 'strength.before' : 'strength.question')} />
       {isLastStep && <StrengthSlider name="strengthAfter" label={t('strength.after')} />}
       <View className="-mt-1 flex-row justify-between gap-3">
-        <Text variant="caption" color="mist" className="shrink">
+        <Text variant="caption" className="shrink">
           {t('strength.minimum')}
         </Text>
-        <Text variant="caption" color="mist" className="shrink text-right">
+        <Text variant="caption" className="shrink text-right">
           {t('strength.maximum')}
         </Text>
       </View>

@@ -16,9 +16,7 @@ export const WorksheetCard = ({ worksheet }: { worksheet: BeliefWorksheet }) => 
   return (
     <Card className="gap-1.5" onPress={() => navigation.navigate('BeliefWorksheet', { worksheetId: worksheet.id })}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="overline" color="mist">
-          {formatDate(getWorksheetTimestamp(worksheet))}
-        </Text>
+        <Text variant="overline">{formatDate(getWorksheetTimestamp(worksheet))}</Text>
         {isDone ? (
           <Tag isCompact label={`${data.strengthBefore} → ${data.strengthAfter ?? data.strengthBefore}`} />
         ) : (

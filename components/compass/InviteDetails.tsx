@@ -36,7 +36,7 @@ export const InviteDetails = ({ invite: { code, expiresAt } }: { invite: OpenInv
         <Text selectable variant="display" className="max-w-full text-center tracking-[6px]">
           {code}
         </Text>
-        <Text variant="small" color="mist" className="text-center">
+        <Text variant="small" className="text-center">
           {t('invite.expires', { date: formatDate(expiresAt) })}
         </Text>
       </Card>

@@ -42,7 +42,7 @@ export const ReadyCompass = ({ me, partner, tips }: Props) => {
           <StrengthColumn name={partner.displayName} strengths={partner.strengths} color="freeze" />
         </Card>
       </Section>
-      <Text variant="small" color="mist" className="text-center">
+      <Text variant="small" className="text-center">
         {t('ready.sharedNote')}
       </Text>
     </>

@@ -16,7 +16,9 @@ const ScoreBar = ({ pattern, score, isMirrored }: { pattern: Pattern; score: num
       className="h-3.5 min-w-1 shrink rounded-full"
       style={{ width: `${(score / 100) * MAX_BAR_WIDTH_PERCENT}%`, backgroundColor: COLORS[pattern] }}
     />
-    <Text variant="small">{score}</Text>
+    <Text variant="small" color="ink">
+      {score}
+    </Text>
   </View>
 );
 

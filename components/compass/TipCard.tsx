@@ -11,9 +11,7 @@ export const TipCard = ({ tip: { kind, title, text }, partnerName }: { tip: Comp
     return (
       <LabeledCard label={t('tips.phrase')} tint="sea">
         <Text variant="quote">{t('quotation', { text })}</Text>
-        <Text variant="small" color="mist">
-          {title}
-        </Text>
+        <Text variant="small">{title}</Text>
       </LabeledCard>
     );
   }

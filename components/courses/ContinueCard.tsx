@@ -22,7 +22,7 @@ export const ContinueCard = ({ courses }: { courses: Course[] }) => {
           {t('common:actions.continue')}
         </Text>
         <Text variant="strong">{lesson.title}</Text>
-        <Text variant="small" color="mist">
+        <Text variant="small">
           {t(`kinds.${lesson.kind}`)} · {t('common:minutes', { count: lesson.durationMin })}
         </Text>
       </View>

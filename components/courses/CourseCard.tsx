@@ -51,9 +51,7 @@ export const CourseCard = ({ course }: Props) => {
         <CourseArtwork courseId={course.id} />
         <View className="gap-1 p-4">
           <Text variant="heading">{course.title}</Text>
-          <Text variant="small" color="mist">
-            {course.description}
-          </Text>
+          <Text variant="small">{course.description}</Text>
           <CourseStatus course={course} />
         </View>
       </Pressable>

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { PageHeading } from '@/components/ui/PageHeading';
+import { RowCard } from '@/components/ui/RowCard';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { useLessonActivities } from '@/hooks/useCourses';
 import { type Course, getCourseProgress } from '@leeward/domain';
 
@@ -33,14 +33,7 @@ export const CourseOverview = ({ course }: { course: Course }) => {
         <PageHeading title={course.title} subtitle={course.description} />
         <CourseStatus course={course} />
       </View>
-      {!nextLesson && (
-        <Card tint="sea" className="gap-1">
-          <Text variant="strong">{t('finished.title')}</Text>
-          <Text variant="small" color="mist">
-            {t('finished.message')}
-          </Text>
-        </Card>
-      )}
+      {!nextLesson && <RowCard tint="sea" title={t('finished.title')} subtitle={t('finished.message')} />}
       <Section title={t('lessons')}>
         <Card hasPadding={false}>
           {/* Moves the first row's divider outside the card, which clips it. */}

@@ -45,9 +45,7 @@ export const LessonList = ({ lessons }: { lessons: LessonOutline[] }) => {
         )}
         <View className="flex-1">
           <Text variant="strong">{lesson.title}</Text>
-          <Text variant="small" color="mist">
-            {lesson.summary}
-          </Text>
+          <Text variant="small">{lesson.summary}</Text>
           <Text variant="caption" color={isCompleted ? 'sea' : 'mist'} className="mt-0.5">
             {t(`kinds.${lesson.kind}`)} ·{' '}
             {isCompleted ? t('completed') : t('common:minutes', { count: lesson.durationMin })}

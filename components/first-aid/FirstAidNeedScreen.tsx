@@ -36,9 +36,7 @@ export const FirstAidNeedScreen = () => {
         <ContentRow key={item.id} item={item} firstAidNeed={need}>
           <View className="items-start gap-1.5 px-3 pb-3">
             {hasHelped && <Tag isCompact label={t('hasHelped')} />}
-            <Text variant="small" color="mist">
-              {item.description}
-            </Text>
+            <Text variant="small">{item.description}</Text>
           </View>
         </ContentRow>
       ))}

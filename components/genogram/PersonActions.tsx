@@ -23,7 +23,9 @@ const Action = ({ icon, caption, label, onPress }: ActionProps) => (
     className="min-w-touch grow items-center gap-0.5 px-1 py-2.5 active:bg-raised"
   >
     <Icon icon={icon} color="sea" />
-    <Text variant="caption">{caption}</Text>
+    <Text variant="caption" color="ink">
+      {caption}
+    </Text>
   </Pressable>
 );
 

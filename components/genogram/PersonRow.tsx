@@ -22,7 +22,7 @@ export const PersonRow = ({ person, isCompact, onPress }: Props) => {
           {getPersonName(person)}
         </Text>
         {description !== '' && (
-          <Text variant="small" color="mist" numberOfLines={maxLineCount}>
+          <Text variant="small" numberOfLines={maxLineCount}>
             {description}
           </Text>
         )}

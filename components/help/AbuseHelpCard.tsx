@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
+import { RowCard } from '@/components/ui/RowCard';
 import shieldIcon from '@iconify-icons/mdi/shield-outline';
 import { useNavigation } from '@react-navigation/native';
 
@@ -9,13 +8,11 @@ export const AbuseHelpCard = () => {
   const { t } = useTranslation('help');
   const navigation = useNavigation();
   return (
-    <ListGroup>
-      <ListRow
-        icon={shieldIcon}
-        title={t('abuse.title')}
-        subtitle={t('abuse.summary')}
-        onPress={() => navigation.navigate('Help')}
-      />
-    </ListGroup>
+    <RowCard
+      icon={shieldIcon}
+      title={t('abuse.title')}
+      subtitle={t('abuse.summary')}
+      onPress={() => navigation.navigate('Help')}
+    />
   );
 };

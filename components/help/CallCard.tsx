@@ -27,9 +27,7 @@ export const CallCard = ({ title, name, number, color }: Props) => {
           {title}
         </Text>
         <Text variant={number.length > MAX_LARGE_NUMBER_LENGTH ? 'heading' : 'title'}>{number}</Text>
-        <Text variant="small" color="mist">
-          {name}
-        </Text>
+        <Text variant="small">{name}</Text>
       </View>
       <View className="h-12 w-12 items-center justify-center rounded-full" style={{ backgroundColor: COLORS[color] }}>
         <Icon icon={phoneIcon} color="night" />

@@ -37,7 +37,9 @@ export const CrisisBanner = ({ text }: { text: string }) => {
           <Text variant="smallStrong" color="lamp">
             {t('banner.title')}
           </Text>
-          <Text variant="small">{t('banner.message')}</Text>
+          <Text variant="small" color="ink">
+            {t('banner.message')}
+          </Text>
         </View>
         <Icon icon={chevronRightIcon} color="lamp" />
       </Pressable>

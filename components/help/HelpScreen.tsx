@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/ui/Card';
 import { LabeledCard } from '@/components/ui/LabeledCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { PageHeading } from '@/components/ui/PageHeading';
+import { RowCard } from '@/components/ui/RowCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useIsSignedIn } from '@/hooks/useSession';
@@ -21,15 +20,13 @@ export const HelpScreen = () => {
       <PageHeading title={t('heading')} subtitle={t('introduction')} />
       <RegionNumbers />
       {isSignedIn && (
-        <Card hasPadding={false}>
-          <ListRow
-            icon={planIcon}
-            color="ink"
-            title={t('plan.title')}
-            subtitle={t('plan.subtitle')}
-            onPress={() => navigation.navigate('SafetyPlan')}
-          />
-        </Card>
+        <RowCard
+          icon={planIcon}
+          color="ink"
+          title={t('plan.title')}
+          subtitle={t('plan.subtitle')}
+          onPress={() => navigation.navigate('SafetyPlan')}
+        />
       )}
       <LabeledCard label={t('opening.title')} labelColor="sea">
         <Text variant="quote">{t('opening.quote')}</Text>
@@ -38,7 +35,7 @@ export const HelpScreen = () => {
         <Text>{t('abuse.explanation')}</Text>
         <Text>{t('abuse.advice')}</Text>
       </LabeledCard>
-      <Text variant="small" color="mist" className="px-2 pt-1 text-center">
+      <Text variant="small" className="px-2 pt-1 text-center">
         {t('limits')}
       </Text>
     </Screen>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { NEED_APPEARANCE } from '@/components/first-aid/needAppearance';
-import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { RowCard } from '@/components/ui/RowCard';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { FirstAidNeed } from '@leeward/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -21,9 +20,5 @@ export const NeedSuggestion = ({ need }: { need: FirstAidNeed }) => {
     navigation.navigate('FirstAidNeed', { need });
   };
 
-  return (
-    <Card tint={color} hasPadding={false}>
-      <ListRow icon={icon} color={color} title={title} subtitle={subtitle} onPress={openNeed} />
-    </Card>
-  );
+  return <RowCard tint={color} icon={icon} color={color} title={title} subtitle={subtitle} onPress={openNeed} />;
 };

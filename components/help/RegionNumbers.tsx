@@ -30,7 +30,9 @@ export const RegionNumbers = () => {
         <CallCard title={t('crisisLine.title')} color="sea" {...region.crisisLine} />
       ) : (
         <LabeledCard label={t('crisisLine.title')} tint="sea">
-          <Text variant="small">{t('crisisLine.unlisted')}</Text>
+          <Text variant="small" color="ink">
+            {t('crisisLine.unlisted')}
+          </Text>
         </LabeledCard>
       )}
       {region ? (
@@ -42,7 +44,9 @@ export const RegionNumbers = () => {
         />
       ) : (
         <LabeledCard label={t('emergency.title')} tint="lamp">
-          <Text variant="small">{t('emergency.unlisted')}</Text>
+          <Text variant="small" color="ink">
+            {t('emergency.unlisted')}
+          </Text>
         </LabeledCard>
       )}
       {isSheetOpen && (

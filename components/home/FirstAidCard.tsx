@@ -15,9 +15,7 @@ export const FirstAidCard = () => {
       <Icon icon={lifebuoyIcon} color="lamp" size={32} />
       <View className="flex-1">
         <Text variant="heading">{t('firstAid.title')}</Text>
-        <Text variant="small" color="mist">
-          {t('firstAid.subtitle')}
-        </Text>
+        <Text variant="small">{t('firstAid.subtitle')}</Text>
       </View>
       <Icon icon={chevronRightIcon} color="lamp" />
     </Card>

@@ -26,9 +26,7 @@ export const HomeHeader = () => {
   return (
     <View className="-mr-2.5 mt-3 flex-row items-center">
       <View className="flex-1">
-        <Text variant="small" color="mist">
-          {formatDate(now, 'weekdayAndDay')}
-        </Text>
+        <Text variant="small">{formatDate(now, 'weekdayAndDay')}</Text>
         <Text role="heading" variant="title">
           {t(`greeting.${getDayPeriod(now.getHours())}`)}
         </Text>

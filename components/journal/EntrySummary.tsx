@@ -21,7 +21,7 @@ export const EntrySummary = ({ entry }: { entry: JournalEntryData }) => {
       <Text variant="strong" numberOfLines={1}>
         {headline}
       </Text>
-      <Text variant="small" color="mist" numberOfLines={1}>
+      <Text variant="small" numberOfLines={1}>
         {[formatEntryDay(entry, today), ...details].join(' · ')}
       </Text>
     </>

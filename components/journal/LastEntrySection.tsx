@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
+import { RowCard } from '@/components/ui/RowCard';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { useLatestJournalEntry } from '@/hooks/useRecords';
 import { useNavigation } from '@react-navigation/native';
 
@@ -17,12 +17,7 @@ export const LastEntrySection = () => {
   if (!record) {
     return (
       <Section title={t('title')}>
-        <Card onPress={startEntry}>
-          <Text variant="strong">{t('lastEntry.emptyTitle')}</Text>
-          <Text variant="small" color="mist">
-            {t('lastEntry.emptyMessage')}
-          </Text>
-        </Card>
+        <RowCard title={t('lastEntry.emptyTitle')} subtitle={t('lastEntry.emptyMessage')} onPress={startEntry} />
       </Section>
     );
   }

@@ -22,9 +22,7 @@ export const MapHistoryCard = ({ map, previousMap }: Props) => {
   return (
     <Card className="gap-3" onPress={() => navigation.navigate('Map', { mapId: map.id })}>
       <View>
-        <Text variant="overline" color="mist">
-          {formatDate(map.createdAt)}
-        </Text>
+        <Text variant="overline">{formatDate(map.createdAt)}</Text>
         <Text variant="heading">{t(`patterns.${map.dominantPattern}.title`)}</Text>
       </View>
       {PATTERNS.map((pattern) => (
@@ -33,11 +31,7 @@ export const MapHistoryCard = ({ map, previousMap }: Props) => {
             <Text variant="smallStrong" color={pattern}>
               {t(`common:patterns.${pattern}`)} {Math.round(map.patternScores[pattern])}
             </Text>
-            {previousMap && (
-              <Text variant="small" color="mist">
-                {describeChange(pattern, previousMap)}
-              </Text>
-            )}
+            {previousMap && <Text variant="small">{describeChange(pattern, previousMap)}</Text>}
           </View>
           <ProgressBar
             label={t(`common:patterns.${pattern}`)}

@@ -24,7 +24,7 @@ export const MapResult = ({ map }: { map: AutopilotMap }) => {
       {topTrigger && <LoopSection trigger={topTrigger} pattern={map.dominantPattern} />}
       <TechniquesSection map={map} />
       <StrengthsSection strengths={map.strengths} />
-      <Text variant="small" color="mist" className="my-2 text-center">
+      <Text variant="small" className="my-2 text-center">
         {t('result.disclaimer', { date: formatDate(map.createdAt) })}
       </Text>
     </>

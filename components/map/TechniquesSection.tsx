@@ -18,11 +18,11 @@ export const TechniquesSection = ({ map }: { map: AutopilotMap }) => {
     const statement = questions?.find(({ id }) => id === reason.questionId)?.text;
     return (
       <View className="gap-0.5 border-t border-line px-4 py-3">
-        <Text variant="small">{t(`reasons.${reason.dimension as Pattern | `trigger_${Trigger}`}`)}</Text>
+        <Text variant="small" color="ink">
+          {t(`reasons.${reason.dimension as Pattern | `trigger_${Trigger}`}`)}
+        </Text>
         {statement && (
-          <Text variant="small" color="mist">
-            {t('result.citedAnswer', { statement, answer: getAnswerLabel(reason.answer) })}
-          </Text>
+          <Text variant="small">{t('result.citedAnswer', { statement, answer: getAnswerLabel(reason.answer) })}</Text>
         )}
       </View>
     );

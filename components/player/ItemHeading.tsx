@@ -20,15 +20,9 @@ export const ItemHeading = ({ item }: { item: ContentItem }) => {
           </Text>
         </>
       )}
-      {item.type === 'sound' && (
-        <Text variant="small" color="mist">
-          {item.description}
-        </Text>
-      )}
+      {item.type === 'sound' && <Text variant="small">{item.description}</Text>}
       {item.audioLocale && item.audioLocale !== locale && (
-        <Text variant="small" color="mist">
-          {t(`audioLanguage.${item.audioLocale}`)}
-        </Text>
+        <Text variant="small">{t(`audioLanguage.${item.audioLocale}`)}</Text>
       )}
     </View>
   );

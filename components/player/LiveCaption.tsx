@@ -20,7 +20,7 @@ export const LiveCaption = ({ captions, isOverVideo }: Props) => {
   // The minimum height fits four lines, so that a new caption does not resize the pacer.
   return (
     <View className={isCompact ? 'my-1 min-h-[5rem] justify-center' : 'mb-4 min-h-[7rem] justify-center'}>
-      <Text variant={isCompact ? 'small' : 'quote'} className="text-center">
+      <Text variant={isCompact ? 'small' : 'quote'} className="text-center" color="ink">
         {text}
       </Text>
     </View>

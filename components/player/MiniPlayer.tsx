@@ -24,7 +24,7 @@ const StatusLine = ({ item }: { item: ContentItem }) => {
       : t('mini.remaining', { time: formatClock(item.durationSec - positionSec) });
   });
   return (
-    <Text variant="small" color="mist" numberOfLines={1}>
+    <Text variant="small" numberOfLines={1}>
       {text}
     </Text>
   );

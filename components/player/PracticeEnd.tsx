@@ -32,7 +32,7 @@ const RatingPrompt = ({ completionId, selectedRating }: RatingProps) => {
         onChange={saveRating}
         className="justify-center"
       />
-      <Text aria-live="polite" variant="small" color="mist" className="text-center">
+      <Text aria-live="polite" variant="small" className="text-center">
         {t(`end.replies.${selectedRating ?? 'unrated'}`)}
       </Text>
       {selectedRating === 'worse' && (

@@ -34,10 +34,8 @@ export const Scrubber = ({ item }: { item: ContentItem }) => {
         onCommit={commitPosition}
       />
       <View className="pointer-events-none -mt-2.5 flex-row justify-between">
-        <Text variant="small" color="mist">
-          {formatClock(positionSec)}
-        </Text>
-        <Text variant="small" color="mist">
+        <Text variant="small">{formatClock(positionSec)}</Text>
+        <Text variant="small">
           {item.type === 'sound' ? t('looping') : `−${formatClock(item.durationSec - positionSec)}`}
         </Text>
       </View>

@@ -12,7 +12,7 @@ export const PaywallFootnote = () => {
   const termsUrl = getTermsUrl();
   return (
     <View className="mt-auto border-t border-line pt-3">
-      <Text variant="caption" color="mist" className="text-center">
+      <Text variant="caption" className="text-center">
         {t('alwaysFree')}
       </Text>
       <View className="flex-row flex-wrap justify-center">

@@ -37,7 +37,7 @@ export const PaywallHero = ({ course }: { course?: Course }) => {
         {BENEFITS.map(({ key, icon }) => (
           <View key={key} className="flex-row items-center gap-3">
             <Icon icon={icon} color="lamp" size={22} />
-            <Text variant="small" className="flex-1">
+            <Text variant="small" color="ink" className="flex-1">
               {t(`benefits.${key}`)}
             </Text>
           </View>

@@ -56,7 +56,7 @@ export const PurchasePanel = ({ billing }: { billing: Billing }) => {
             isDisabled={runningAction === 'restore'}
             onPress={() => runAction({ type: 'buy', planId: plan.id })}
           />
-          <Text variant="caption" color="mist" className="text-center">
+          <Text variant="caption" className="text-center">
             {t(`plans.${plan.period}.terms`, { price: plan.displayPrice })}
           </Text>
         </>

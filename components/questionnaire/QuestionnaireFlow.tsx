@@ -33,14 +33,8 @@ export const QuestionnaireFlow = ({ attemptId, questions }: Props) => {
   return (
     <>
       <ProgressBar label={position} progress={questionIndex / questions.length} />
-      <Text variant="overline" color="mist">
-        {position}
-      </Text>
-      {questionIndex === 0 && (
-        <Text variant="small" color="mist">
-          {t('questionnaire.hint')}
-        </Text>
-      )}
+      <Text variant="overline">{position}</Text>
+      {questionIndex === 0 && <Text variant="small">{t('questionnaire.hint')}</Text>}
       {question ? (
         <Statement
           text={question.text}

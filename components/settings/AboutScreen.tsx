@@ -28,7 +28,7 @@ export const AboutScreen = () => {
         <TopicCard key={key} icon={icon} title={t(`about.${key}.title`)} text={t(`about.${key}.text`)} />
       ))}
       <Button variant="lamp" icon={phoneIcon} label={t('rows.help')} onPress={() => navigation.navigate('Help')} />
-      <Text variant="small" color="mist" className="text-center">
+      <Text variant="small" className="text-center">
         {t('about.credits', { version: Constants.expoConfig?.version })}
       </Text>
     </Screen>

@@ -38,9 +38,7 @@ export const LanguageRow = () => {
           getOptionLabel={(locale) => t('language.name', { lng: locale })}
           onChange={selectLocale}
         />
-        <Text variant="small" color="mist">
-          {t('language.note')}
-        </Text>
+        <Text variant="small">{t('language.note')}</Text>
       </Sheet>
     </>
   );

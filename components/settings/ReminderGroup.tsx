@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
+import { RowCard } from '@/components/ui/RowCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useReminder } from '@/hooks/useReminder';
@@ -49,11 +50,7 @@ export const ReminderGroup = () => {
   };
 
   if (!isAvailable) {
-    return (
-      <ListGroup>
-        <ListRow icon={bellIcon} title={t('reminder.title')} subtitle={t('reminder.unavailable')} />
-      </ListGroup>
-    );
+    return <RowCard icon={bellIcon} title={t('reminder.title')} subtitle={t('reminder.unavailable')} />;
   }
   return (
     <>

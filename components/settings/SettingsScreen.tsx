@@ -47,7 +47,7 @@ export const SettingsScreen = () => {
         </ListGroup>
       </Section>
       <SignOutButton />
-      <Text variant="small" color="mist" className="text-center">
+      <Text variant="small" className="text-center">
         {t('common:disclaimer')}
       </Text>
     </Screen>

@@ -28,7 +28,7 @@ export const RecordPreview = ({ kind, id, data, comparedData }: Props) => {
   return describeRecord({ kind, id, data } as RecordWrite).map(({ key, label, text }) => (
     <View key={key}>
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <Text variant="small" color="mist" className="shrink">
+        <Text variant="small" className="shrink">
           {label}
         </Text>
         {comparedFields?.every((field) => field.key !== key || field.text !== text) && (

@@ -22,17 +22,11 @@ export const StatusCard = () => {
         <View className="flex-1" aria-live="polite">
           <Text variant="strong">{text}</Text>
           {lastSyncedAt && (
-            <Text variant="small" color="mist">
-              {t('lastSynced', { date: formatDate(lastSyncedAt, 'fullWithTime') })}
-            </Text>
+            <Text variant="small">{t('lastSynced', { date: formatDate(lastSyncedAt, 'fullWithTime') })}</Text>
           )}
         </View>
       </View>
-      {(phase === 'offline' || phase === 'failed') && (
-        <Text variant="small" color="mist">
-          {t(`explanations.${phase}`)}
-        </Text>
-      )}
+      {(phase === 'offline' || phase === 'failed') && <Text variant="small">{t(`explanations.${phase}`)}</Text>}
       {phase !== 'offline' && (
         <Button variant="secondary" isCompact label={t('syncNow')} isLoading={phase === 'syncing'} onPress={syncNow} />
       )}

@@ -22,7 +22,7 @@ export const SyncStatusLine = () => {
       className="min-h-touch max-w-full shrink flex-row items-center gap-2 self-start active:opacity-70"
     >
       <Icon icon={icon} size={18} color={color} />
-      <Text variant="small" color="mist" className="shrink">
+      <Text variant="small" className="shrink">
         {text}
         {reviewCount > 0 && (
           <Text variant="smallStrong" color="lamp">{` · ${t('status.toReview', { count: reviewCount })}`}</Text>

@@ -22,9 +22,7 @@ export const ParticipantCard = ({ label, participant, onChange }: Props) => {
         value={participant.name}
         onChangeText={(name) => onChange({ ...participant, name })}
       />
-      <Text variant="small" color="mist">
-        {t('talk.participants.question')}
-      </Text>
+      <Text variant="small">{t('talk.participants.question')}</Text>
       <RadioChips
         label={label}
         options={PATTERN_CHOICES}

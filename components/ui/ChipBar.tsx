@@ -15,13 +15,7 @@ export const ChipBar = ({ label, role = 'group', isLabelVisible, chips }: Props)
       contentContainerClassName="items-center gap-2 px-5 py-1"
       data={chips}
       renderItem={({ item }) => <Chip {...item} />}
-      ListHeaderComponent={
-        isLabelVisible ? (
-          <Text variant="overline" color="mist">
-            {label}
-          </Text>
-        ) : null
-      }
+      ListHeaderComponent={isLabelVisible ? <Text variant="overline">{label}</Text> : null}
     />
   </View>
 );

@@ -9,7 +9,7 @@ type Props = { title: string; action?: { label: string; onPress: () => void }; c
 export const Section = ({ title, action, children }: Props) => (
   <View className="mt-1 gap-2.5">
     <View className="flex-row flex-wrap items-center justify-between gap-x-4">
-      <Text role="heading" aria-level={2} variant="overline" color="mist" className="shrink">
+      <Text role="heading" aria-level={2} variant="overline" className="shrink">
         {title}
       </Text>
       {action && <Button {...action} variant="text" isCompact className="-my-2.5 -mx-4 shrink" />}

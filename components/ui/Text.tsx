@@ -17,6 +17,8 @@ const VARIANT_CLASSES = {
   quoteLarge: 'font-quote text-[1.5rem] leading-[2.125rem]'
 };
 
+const SECONDARY_VARIANTS = ['small', 'caption', 'overline'];
+
 // Titles and headers scale less, as in the system's own styles, so that a word still fits on a line.
 // Browsers ignore maxFontSizeMultiplier, so the `web:` classes above set the same limit.
 const LIMITED_VARIANTS = ['display', 'title', 'header'];
@@ -24,7 +26,13 @@ const LIMITED_MAX_SCALE = 1.4;
 
 type Props = TextProps & { variant?: keyof typeof VARIANT_CLASSES; color?: ColorName };
 
-export const Text = ({ variant = 'body', color = 'ink', className, style, ...props }: Props) => (
+export const Text = ({
+  variant = 'body',
+  color = SECONDARY_VARIANTS.includes(variant) ? 'mist' : 'ink',
+  className,
+  style,
+  ...props
+}: Props) => (
   <NativeText
     className={clsx(VARIANT_CLASSES[variant], className)}
     style={[{ color: COLORS[color] }, style]}

@@ -45,11 +45,7 @@ export const TextField = ({
   return (
     <View className="gap-1.5">
       {!isLabelHidden && <Text variant="strong">{label}</Text>}
-      {hint ? (
-        <Text variant="small" color="mist">
-          {hint}
-        </Text>
-      ) : null}
+      {hint ? <Text variant="small">{hint}</Text> : null}
       <View
         className={clsx(
           'flex-row items-center rounded-control border bg-surface',

@@ -11,10 +11,6 @@ export const TitleBlock = ({ title, subtitle, color, className }: Props) => (
     <Text variant="strong" color={color}>
       {title}
     </Text>
-    {subtitle ? (
-      <Text variant="small" color="mist">
-        {subtitle}
-      </Text>
-    ) : null}
+    {subtitle ? <Text variant="small">{subtitle}</Text> : null}
   </View>
 );

@@ -21,7 +21,7 @@ export const WelcomeScreen = () => {
         />
       }
       footer={
-        <Text variant="small" color="mist" className="text-center">
+        <Text variant="small" className="text-center">
           {t('common:disclaimer')}
         </Text>
       }

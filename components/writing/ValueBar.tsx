@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { clsx } from 'clsx';
-import { Text } from '@/components/ui/Text';
 import { type ColorName, COLORS } from '@/constants/tokens';
+
+import { ValueLabel } from './ValueLabel';
 
 type Props = {
   /** From 0 to 1. */
@@ -17,16 +18,11 @@ export const ValueBar = ({ fraction, color, isRightAligned }: Props) => (
   </View>
 );
 
-type LabeledProps = { label: string; value: number; maximumValue: number; color: ColorName };
+type LabeledProps = { label: string; value: number; valueText?: string; maximumValue: number; color: ColorName };
 
-export const LabeledValueBar = ({ label, value, maximumValue, color }: LabeledProps) => (
+export const LabeledValueBar = ({ label, value, valueText = String(value), maximumValue, color }: LabeledProps) => (
   <View className="gap-1">
-    <View className="flex-row justify-between gap-3">
-      <Text variant="strong" className="shrink">
-        {label}
-      </Text>
-      <Text variant="strong">{value}</Text>
-    </View>
+    <ValueLabel label={label} valueText={valueText} color={color} />
     <ValueBar fraction={value / maximumValue} color={color} />
   </View>
 );

@@ -34,7 +34,7 @@ export const ListView = ({ editor, highlightedIds, openPage }: Props) => {
 
   const renderItem = ({ item }: { item: ListItem }) =>
     item.type === 'heading' ? (
-      <Text role="heading" aria-level={2} variant="overline" color="mist" className="pt-2">
+      <Text role="heading" aria-level={2} variant="overline" className="pt-2">
         {t('list.generation', { number: item.generation })}
       </Text>
     ) : (

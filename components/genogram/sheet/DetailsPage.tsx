@@ -32,7 +32,7 @@ export const DetailsPage = ({ genogram, person, openPage }: Props) => {
     <>
       <View className="flex-row items-center gap-3">
         <PersonSymbol person={person} />
-        <Text variant="small" color="mist" className="flex-1">
+        <Text variant="small" className="flex-1">
           {describePerson(person)}
         </Text>
         <Button

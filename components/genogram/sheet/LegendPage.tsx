@@ -17,7 +17,7 @@ export const LegendPage = () => {
             {entries.map(({ key, shapes }) => (
               <View key={key} className="min-w-[50%] max-w-full flex-row items-center gap-2.5 pr-2">
                 <ShapeSample shapes={shapes} />
-                <Text variant="small" className="shrink">
+                <Text variant="small" color="ink" className="shrink">
                   {t(`legend.${key}`)}
                 </Text>
               </View>

@@ -29,7 +29,7 @@ export const ContactFields = ({ path, title, contact, onRemove }: Props) => {
   return (
     <Card className="gap-3">
       <View className="-my-3 -mr-3 flex-row items-center">
-        <Text variant="overline" color="mist" className="flex-1">
+        <Text variant="overline" className="flex-1">
           {title}
         </Text>
         <IconButton

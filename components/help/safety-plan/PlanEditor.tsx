@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { FormikProvider } from 'formik';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
-import { ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { LeaveGuard } from '@/components/writing/LeaveGuard';
 import { WritingScreen } from '@/components/writing/WritingScreen';
@@ -26,13 +25,11 @@ export const PlanEditor = (input: PlanEditorInput) => {
         errorMessage={errorMessage}
         footer={<Button label={t('common:actions.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />}
       >
-        <ScreenScrollView contentContainerClassName="gap-7 px-5 pb-6 pt-2">
+        <View className="gap-7 pt-2">
           {SAFETY_PLAN_STEPS.map((step) => (
             <View key={step} className="gap-2.5">
               <StepHeading step={step} />
-              <Text variant="small" color="mist">
-                {t(`plan.steps.${step}.prompt`)}
-              </Text>
+              <Text variant="small">{t(`plan.steps.${step}.prompt`)}</Text>
               {isSafetyContactStep(step) ? (
                 <ContactListField step={step} />
               ) : (
@@ -47,7 +44,7 @@ export const PlanEditor = (input: PlanEditorInput) => {
               )}
             </View>
           ))}
-        </ScreenScrollView>
+        </View>
       </WritingScreen>
       <LeaveGuard isActive={hasChanges} onDiscard={() => void deleteDraft()} />
     </FormikProvider>

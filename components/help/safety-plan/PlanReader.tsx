@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { EarlierVersionsButton } from '@/components/sync/EarlierVersionsButton';
 import { SyncStatusLine } from '@/components/sync/SyncStatusLine';
-import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
+import { RowCard } from '@/components/ui/RowCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { NoRecordsCard } from '@/components/writing/NoRecordsCard';
@@ -29,9 +28,13 @@ export const PlanReader = ({ plan, hasDraft, onEdit }: Props) => {
       actions={!isEmpty && <IconButton icon={editIcon} color="sea" label={t('plan.edit')} onPress={onEdit} />}
     >
       {hasDraft && (
-        <Card tint="lamp" hasPadding={false}>
-          <ListRow icon={editIcon} title={t('plan.draftTitle')} subtitle={t('plan.draftMessage')} onPress={onEdit} />
-        </Card>
+        <RowCard
+          tint="lamp"
+          icon={editIcon}
+          title={t('plan.draftTitle')}
+          subtitle={t('plan.draftMessage')}
+          onPress={onEdit}
+        />
       )}
       <EarlierVersionsButton
         kind="safetyPlan"

@@ -23,9 +23,7 @@ const ContactRow = ({ name, phone }: SafetyContact) => {
     >
       <View className="flex-1">
         {name ? <Text variant="strong">{name}</Text> : null}
-        <Text variant="small" color="mist">
-          {phone}
-        </Text>
+        <Text variant="small">{phone}</Text>
       </View>
       <Icon icon={phoneIcon} color="sea" />
     </Pressable>

@@ -38,9 +38,7 @@ export const ReactionPatternField = () => {
                 </Text>
                 {isSelected && <Icon icon={checkIcon} color={pattern} size={18} />}
               </View>
-              <Text variant="small" color="mist">
-                {t(`patternHints.${pattern}`)}
-              </Text>
+              <Text variant="small">{t(`patternHints.${pattern}`)}</Text>
             </Pressable>
           );
         })}

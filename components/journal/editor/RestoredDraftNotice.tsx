@@ -10,7 +10,7 @@ export const RestoredDraftNotice = ({ onDiscard }: { onDiscard: () => void }) =>
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <View className="flex-row flex-wrap items-center justify-end rounded-control bg-surface pl-4">
-      <Text variant="small" color="mist" className="min-w-[8rem] flex-1 py-2">
+      <Text variant="small" className="min-w-[8rem] flex-1 py-2">
         {t('editor.draftRestored')}
       </Text>
       <Button variant="text" isCompact label={t('editor.discardDraft')} onPress={() => setIsConfirming(true)} />

@@ -33,9 +33,7 @@ export const EntryCard = memo(function EntryCard({ id, data, query }: Props) {
       className="flex-row gap-3 py-3.5 pl-3 pr-4"
     >
       <View className="min-w-[2.5rem] items-center">
-        <Text variant="overline" color="mist">
-          {formatEntryDatePart(data, 'ddd')}
-        </Text>
+        <Text variant="overline">{formatEntryDatePart(data, 'ddd')}</Text>
         <Text variant="heading">{formatEntryDatePart(data, 'D')}</Text>
       </View>
       <View className="flex-1 gap-2">
@@ -47,9 +45,7 @@ export const EntryCard = memo(function EntryCard({ id, data, query }: Props) {
             ))}
           </View>
         )}
-        <Text variant="caption" color="mist">
-          {[formatEntryTime(data), patternLabel].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="caption">{[formatEntryTime(data), patternLabel].filter(Boolean).join(' · ')}</Text>
       </View>
     </Card>
   );

@@ -33,7 +33,7 @@ const ResultCount = ({ list }: { list: EntryListState }) => {
   }
   return (
     <View className="-mt-2 flex-row flex-wrap items-center justify-between">
-      <Text variant="small" color="mist" aria-live="polite">
+      <Text variant="small" aria-live="polite">
         {t('entryCount', { count: list.results.length })}
       </Text>
       <Button variant="text" isCompact className="-mr-4" label={t('list.clear')} onPress={list.clearFilter} />

@@ -18,13 +18,7 @@ export const EntryRow = ({ entry, previousEntry, query }: Props) => {
   return (
     <View>
       {isFirstOfMonth && (
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="overline"
-          color="mist"
-          className={previousEntry ? 'pb-2.5 pt-3' : 'pb-2.5'}
-        >
+        <Text role="heading" aria-level={2} variant="overline" className={previousEntry ? 'pb-2.5 pt-3' : 'pb-2.5'}>
           {month}
         </Text>
       )}

@@ -31,12 +31,8 @@ export const CountBar = ({ label, color, count, highestCount, previousCount, det
       <LabeledValueBar label={label} value={count} maximumValue={highestCount} color={color} />
       {(detail ?? change) !== undefined && (
         <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="caption" color="mist">
-            {detail}
-          </Text>
-          <Text variant="caption" color="mist">
-            {change}
-          </Text>
+          <Text variant="caption">{detail}</Text>
+          <Text variant="caption">{change}</Text>
         </View>
       )}
     </Pressable>

@@ -30,9 +30,7 @@ export const EntryCountCard = ({ period, onSelect }: PatternSectionProps) => {
           {t('entryCount', { count: period.entries.length })}
         </Text>
         {period.previousEntries && (
-          <Text variant="small" color="mist">
-            {describeCountChange(t, period.entries.length - period.previousEntries.length)}
-          </Text>
+          <Text variant="small">{describeCountChange(t, period.entries.length - period.previousEntries.length)}</Text>
         )}
       </View>
       <View className="-mx-1 flex-row">
@@ -52,7 +50,7 @@ export const EntryCountCard = ({ period, onSelect }: PatternSectionProps) => {
                 className={count > 0 ? 'w-3/4 rounded-lg bg-sea' : 'w-3/4 rounded-lg bg-raised'}
                 style={{ height: Math.max(MIN_BAR_HEIGHT, (count / highestCount) * MAX_BAR_HEIGHT) }}
               />
-              <Text variant="caption" color="mist" className="text-center">
+              <Text variant="caption" className="text-center">
                 {formatDay(bucket.firstDay)}
               </Text>
             </Pressable>

@@ -67,12 +67,8 @@ export const IntensityChart = ({ period }: { period: JournalPeriod }) => {
         {width > 0 && EMOTION_VALENCES.map(renderSeries)}
       </Svg>
       <View className="flex-row justify-between" style={{ paddingLeft: AXIS_WIDTH }}>
-        <Text variant="caption" color="mist">
-          {formatDay(period.firstDay)}
-        </Text>
-        <Text variant="caption" color="mist">
-          {t('today')}
-        </Text>
+        <Text variant="caption">{formatDay(period.firstDay)}</Text>
+        <Text variant="caption">{t('today')}</Text>
       </View>
     </View>
   );

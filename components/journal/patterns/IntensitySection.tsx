@@ -33,16 +33,12 @@ const MeanIntensity = ({ period, valence }: Props & { valence: EmotionValence })
           color={VALENCE_COLORS[valence]}
           size={12}
         />
-        <Text variant="small" color="mist" className="shrink">
+        <Text variant="small" className="shrink">
           {t(`patterns.valences.${valence}`)}
         </Text>
       </View>
       <Text variant="heading">{t('intensityValue', { intensity: roundIntensity(meanIntensity) })}</Text>
-      {change !== null && (
-        <Text variant="caption" color="mist">
-          {describeIntensityChange(t, change)}
-        </Text>
-      )}
+      {change !== null && <Text variant="caption">{describeIntensityChange(t, change)}</Text>}
     </View>
   );
 };

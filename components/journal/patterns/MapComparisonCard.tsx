@@ -51,13 +51,13 @@ export const MapComparisonCard = ({ period, onSelect, scores }: PatternSectionPr
             className="min-h-touch justify-center gap-0.5 active:opacity-70"
           >
             <View className="flex-row flex-wrap justify-between">
-              <Text variant="small" className="min-w-[20%]">
+              <Text variant="small" color="ink" className="min-w-[20%]">
                 {score}
               </Text>
               <Text variant="smallStrong" color={pattern}>
                 {label}
               </Text>
-              <Text variant="small" className="min-w-[20%] text-right">
+              <Text variant="small" color="ink" className="min-w-[20%] text-right">
                 {t('patterns.map.share', { share })}
               </Text>
             </View>
@@ -72,7 +72,7 @@ export const MapComparisonCard = ({ period, onSelect, scores }: PatternSectionPr
           </Pressable>
         );
       })}
-      <Text variant="small" color="mist" className="mt-2">
+      <Text variant="small" className="mt-2">
         {describeComparison()}
       </Text>
     </Card>

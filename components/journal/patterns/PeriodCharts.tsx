@@ -22,7 +22,7 @@ export const PeriodCharts = memo(function PeriodCharts(props: PatternSectionProp
   return (
     <>
       <EntryCountCard {...props} />
-      <Text variant="small" color="mist">
+      <Text variant="small">
         {period.previousEntries
           ? t('patterns.comparedWith', { count: period.lastDay - period.firstDay + 1 })
           : t('patterns.noTrend', { count: MIN_TREND_ENTRY_COUNT })}

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { ValueBar } from '@/components/writing/ValueBar';
+import { LabeledValueBar } from '@/components/writing/ValueBar';
 import {
   type JournalEmotion,
   type JournalEntryData,
@@ -17,14 +17,14 @@ import { getEmotionColor, getEmotionLabel } from '../emotionAppearance';
 const EmotionBar = ({ name, intensity }: JournalEmotion) => {
   const { t } = useTranslation('journal');
   return (
-    <View accessible className="gap-1.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="strong">{getEmotionLabel(t, name)}</Text>
-        <Text variant="smallStrong" color={getEmotionColor(name)}>
-          {t('intensityValue', { intensity })}
-        </Text>
-      </View>
-      <ValueBar fraction={intensity / MAX_EMOTION_INTENSITY} color={getEmotionColor(name)} />
+    <View accessible>
+      <LabeledValueBar
+        label={getEmotionLabel(t, name)}
+        value={intensity}
+        valueText={t('intensityValue', { intensity })}
+        maximumValue={MAX_EMOTION_INTENSITY}
+        color={getEmotionColor(name)}
+      />
     </View>
   );
 };

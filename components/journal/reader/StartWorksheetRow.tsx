@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
+import { RowCard } from '@/components/ui/RowCard';
 import lightbulbIcon from '@iconify-icons/mdi/head-lightbulb-outline';
 import { useNavigation } from '@react-navigation/native';
 
@@ -8,13 +7,11 @@ export const StartWorksheetRow = ({ entryId }: { entryId: string }) => {
   const { t } = useTranslation('journal');
   const navigation = useNavigation();
   return (
-    <ListGroup>
-      <ListRow
-        icon={lightbulbIcon}
-        title={t('editor.startWorksheet')}
-        subtitle={t('editor.startWorksheetHint')}
-        onPress={() => navigation.navigate('BeliefWorksheet', { entryId })}
-      />
-    </ListGroup>
+    <RowCard
+      icon={lightbulbIcon}
+      title={t('editor.startWorksheet')}
+      subtitle={t('editor.startWorksheetHint')}
+      onPress={() => navigation.navigate('BeliefWorksheet', { entryId })}
+    />
   );
 };
