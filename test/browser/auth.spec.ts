@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
+import { blockApi } from './support/page';
 import { openSignedIn } from './support/session';
 
 const NEW_PASSWORD = 'quiet harbour lantern';
@@ -56,7 +57,7 @@ test('shows a wrong password inline', async ({ page, account }) => {
 });
 
 test('shows an unreachable server inline', async ({ page, account }) => {
-  await page.route('**/api/**', (route) => route.abort());
+  await blockApi(page);
   await submitSignIn(page, account);
   await expect(page.getByRole('alert')).toContainText('can’t reach its server');
 });

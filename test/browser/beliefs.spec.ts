@@ -1,6 +1,7 @@
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
-import { getButton, pressSliderKey } from './support/journal';
+import { pressSliderKey } from './support/journal';
+import { getButton } from './support/page';
 import { openSignedIn } from './support/session';
 
 const answerStep = async (page, label, text) => {

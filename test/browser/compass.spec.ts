@@ -1,4 +1,5 @@
-import { DAY_MS } from '../../server/src/clock';
+import { DAY_MS } from '@leeward/domain';
+
 import { createCompassClient, linkAccounts } from '../server/support/compassClient';
 import { createMap } from '../server/support/createMap';
 

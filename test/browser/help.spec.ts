@@ -1,6 +1,7 @@
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
-import { getButton, getEntryCards } from './support/journal';
+import { getEntryCards } from './support/journal';
+import { getButton } from './support/page';
 import { openSignedIn } from './support/session';
 
 const getBanner = (page) => page.getByRole('alert').getByRole('button', { name: /crisis line or emergency services/ });

@@ -7,7 +7,8 @@ import { createEntry, MULTILINGUAL_TEXT } from '../support/journalFixtures';
 import { auditScreen } from './support/auditScreen';
 import { SMALL_PHONE_VIEWPORT } from './support/chromium';
 import { expect, test } from './support/fixtures';
-import { addSampleJournal, getButton, getEntryCards, pressSliderKey } from './support/journal';
+import { addSampleJournal, getEntryCards, pressSliderKey } from './support/journal';
+import { getButton } from './support/page';
 import { openSignedIn } from './support/session';
 
 const SMALL_PHONE_KEYBOARD_HEIGHT = 253;

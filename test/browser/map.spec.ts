@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 import moment from 'moment';
 import { parse } from 'yaml';
+import { DAY_MS } from '@leeward/domain';
+
+import { createMap } from '../server/support/createMap';
 
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
-import { DAY_MS } from '../../server/src/clock';
-import { createMap } from '../server/support/createMap';
+import { blockApi } from './support/page';
 import { openSignedIn } from './support/session';
 
 const QUESTIONS = parse(readFileSync('content/questions.yaml', 'utf8'));
@@ -50,7 +52,7 @@ test('acceptance check 3: the questionnaire resumes at question 13 after a quit'
 test('the questionnaire resumes without the server', async ({ page, account }) => {
   await openSignedIn(page, account, '/questionnaire');
   await expect(page.getByText('Question 1 of 30')).toBeVisible();
-  await page.route('**/api/**', (route) => route.abort());
+  await blockApi(page);
   await answerQuestions(page, 2);
   await expect(page.getByText('Question 3 of 30')).toBeVisible();
 

@@ -2,9 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
+import { blockApi, getButton } from './support/page';
 import { openSignedIn } from './support/session';
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 const getAudibleMedia = (page: Page) =>
   page.evaluate(() =>
@@ -146,7 +145,7 @@ test('the app reopens in silence', async ({ page, account }) => {
 test('a download is listed and plays after a relaunch without the server', async ({ page, account }) => {
   await openSignedIn(page, account, '/library');
   await downloadRain(page);
-  await page.route('**/api/**', (route) => route.abort());
+  await blockApi(page);
   await page.goto('/downloads');
   await getButton(page, /^Steady rain.* MB/).click();
   await expect.poll(() => getAudibleMedia(page)).toMatchObject([{ src: expect.stringMatching(/^blob:/) }]);

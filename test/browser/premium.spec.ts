@@ -1,20 +1,19 @@
+import { DAY_MS } from '@leeward/domain';
 import type { Page } from '@playwright/test';
 
 import { purchasePremium } from '../server/support/purchasePremium';
 
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
+import { blockApi } from './support/page';
 import { openSignedIn } from './support/session';
 
-const DAY_MS = 86_400_000;
 const TEXT_LESSON_PATH = '/lessons/conflict-underneath';
 const TEXT_LESSON_OPENING = 'A pan left in the sink';
 
 const clickButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 
 const expectHeading = (page: Page, name: string) => expect(page.getByRole('heading', { name })).toBeVisible();
-
-const blockApi = (page: Page) => page.route('**/api/**', (route) => route.abort());
 
 test('acceptance check 7: a course shows the paywall, and a purchase opens the lesson', async ({
   page,

@@ -3,17 +3,16 @@ import { createEntryData, createPersonData } from '../support/recordFixtures';
 
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/page';
 import { openSignedIn } from './support/session';
 
 const SYNC_URL = '**/api/sync';
 
 const getSituationField = (page) => page.getByRole('textbox', { name: 'What happened' });
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
 const saveEntry = async (page, situation) => {
   await getSituationField(page).fill(situation);
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(getSituationField(page)).toBeHidden();
 };
 
@@ -26,10 +25,10 @@ test('two tabs that save the same entry while the server is unreachable lose not
   const client = await createSyncClient(server, account);
   await client.sendChanges([createChange('journalEntry', 'entry', createEntryData())]);
   await openSignedIn(page, account, '/journal/entry/entry');
-  await clickButton(page, 'Edit');
+  await getButton(page, 'Edit').click();
   const secondTab = await context.newPage();
   await secondTab.goto('/journal/entry/entry');
-  await clickButton(secondTab, 'Edit');
+  await getButton(secondTab, 'Edit').click();
   await context.route(SYNC_URL, (route) => route.abort());
 
   await saveEntry(page, 'From the first tab');
@@ -58,11 +57,11 @@ test('the Sync screen restores one version and discards the other', async ({ pag
   await expect(page.getByText(earlierData.insight)).toBeVisible();
   await auditScreen(page, 'sync-earlier-version');
 
-  await clickButton(page, 'Restore');
+  await getButton(page, 'Restore').click();
   await expect(page.getByText('Restored. The other version is kept too.')).toBeVisible();
-  await clickButton(page, 'Discard');
+  await getButton(page, 'Discard').click();
   await auditScreen(page, 'sync-discard-dialog');
-  await clickButton(page, 'Discard for good');
+  await getButton(page, 'Discard for good').click();
   await expect(page.getByRole('heading', { name: 'Earlier versions' })).toBeHidden();
   await expect(page.getByText('Everything is synced')).toBeVisible();
 
@@ -85,7 +84,7 @@ test('the Sync screen shows a refused person, and sends them once there is capac
   await openSignedIn(page, account, '/sync');
   await expect(page.getByText('Everything is synced')).toBeVisible();
   await page.context().setOffline(true);
-  await clickButton(page, 'Restore');
+  await getButton(page, 'Restore').click();
   await expect(page.getByText('1 change saved on this device only')).toBeVisible();
 
   // Meanwhile another device deletes the person and fills the genogram.
@@ -96,6 +95,6 @@ test('the Sync screen shows a refused person, and sends them once there is capac
   await auditScreen(page, 'sync-refused-change');
 
   await client.sendChanges([createChange('genogramPerson', 'person-0', null)]);
-  await clickButton(page, 'Try again');
+  await getButton(page, 'Try again').click();
   await expect(page.getByText('Everything is synced')).toBeVisible();
 });

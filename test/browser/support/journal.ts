@@ -2,13 +2,13 @@ import { expect, type Page } from '@playwright/test';
 
 import { createJournalSampleChanges } from '../../../dev/server/sampleData/journalSamples';
 
+import { getButton } from './page';
+
 export const addSampleJournal = async (server, { token }) => {
   const changes = createJournalSampleChanges(new Date());
   const { body } = await server.request('POST', '/sync', { token, body: { cursor: null, changes } });
   expect(body.refused).toEqual([]);
 };
-
-export const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 /** An entry card's name starts with its date and time. */
 export const getEntryCards = (page: Page) => getButton(page, /^\d+ \w+ \d{4}, /);
