@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { clsx } from 'clsx';
 import type { ColorName } from '@/constants/tokens';
 import chevronRightIcon from '@iconify-icons/mdi/chevron-right';
 
 import { Icon, type IconData } from './Icon';
 import { TitleBlock } from './TitleBlock';
 import { useIsLargeText } from './useIsLargeText';
-import { clsx } from 'clsx';
 
 type Props = {
   title: string;

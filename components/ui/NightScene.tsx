@@ -2,6 +2,7 @@ import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { COLORS, SKY_COLORS } from '@/constants/tokens';
+
 import { Gradient } from './Gradient';
 
 const STAR_FIELD_SIZE = 400;

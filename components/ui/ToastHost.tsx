@@ -1,12 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 import { useToastStore } from '@/stores/toastStore';
 
 import { Button } from './Button';
 import { Text } from './Text';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 10_000;

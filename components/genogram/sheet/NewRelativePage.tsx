@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useField } from 'formik';
 import {
   createKinship,
   createRelationChoice,
@@ -17,7 +18,6 @@ import { CheckboxRow } from './CheckboxRow';
 import { PersonFields } from './PersonFields';
 import { PersonForm } from './PersonForm';
 import { RelationQualifier } from './RelationQualifier';
-import { useField } from 'formik';
 import type { RelationValues } from './usePersonDraft';
 
 const getLinkKey = ({ person, choice }: LinkSuggestion): string => `${choice.role}:${person.id}`;
