@@ -22,35 +22,45 @@ const isUserCounter = eq(syncCounters.userId, placeholder('userId'));
 const isUserRecord = eq(records.userId, placeholder('userId'));
 const isRequestedRecord = and(isUserRecord, eq(records.kind, placeholder('kind')), eq(records.id, placeholder('id')));
 
-/** Increments the counter and writes the record in one statement, so the user's lock is held for no round trip. */
-const prepareReplaceRecord = (database: Database) => {
-  const expectedSequence = placeholder('expectedSequence');
-  const storedSequence = database.select({ sequence: records.sequence }).from(records).where(isRequestedRecord);
-  const counter = database.$with('counter').as(
-    database
-      .update(syncCounters)
-      .set({ sequence: sql`${syncCounters.sequence} + 1` })
-      .where(and(isUserCounter, sql`coalesce(${storedSequence}, 0) = ${expectedSequence}`))
-      .returning(counterColumns)
-  );
-  const values = [
-    placeholder('userId'),
-    placeholder('kind'),
-    placeholder('id'),
-    sql`sequence`,
-    placeholder('isDeleted'),
-    placeholder('sealedRecord')
-  ];
-  return (
-    database
-      .with(counter)
-      .insert(records)
-      .select(sql`select ${sql.join(values, sql`, `)} from ${counter}`)
-      // Checked again, because `storedSequence` was read before the statement waited for the lock.
-      .onConflictDoUpdate({ ...recordUpsert, setWhere: eq(records.sequence, expectedSequence) })
-      .returning({ epoch: sql<string>`(select epoch from ${counter})`, sequence: records.sequence })
-      .prepare('replace_record')
-  );
+/**
+ * Writes one record for each of several users, and increments their counters, in one statement. It skips a user whose
+ * counter is locked, so one user's transaction never delays another's write.
+ */
+const prepareReplaceRecords = (database: Database) => {
+  const submittedRows = sql`unnest(
+    ${placeholder('userIds')}::uuid[], ${placeholder('kinds')}::text[], ${placeholder('ids')}::text[],
+    ${placeholder('deletionFlags')}::boolean[], ${placeholder('sealedRecords')}::bytea[],
+    ${placeholder('expectedSequences')}::bigint[]
+  ) as submitted(user_id, kind, id, is_deleted, sealed_record, expected_sequence)`;
+  const storedSequence = sql`(
+    select sequence from ${records} where (user_id, kind, id) = (submitted.user_id, submitted.kind, submitted.id)
+  )`;
+  const lockedRows = database.$with('locked', {}).as(sql`
+    select submitted.* from ${submittedRows} join ${syncCounters} using (user_id)
+    where coalesce(${storedSequence}, 0) = expected_sequence
+    for no key update of ${syncCounters} skip locked`);
+  const counters = database.$with('counters', {}).as(sql`
+    update ${syncCounters} set sequence = sequence + 1
+    where user_id = any(array(select user_id from locked))
+    returning user_id, epoch, sequence`);
+
+  return database
+    .with(lockedRows, counters)
+    .insert(records)
+    .select(
+      sql`select user_id, kind, id, sequence, is_deleted, sealed_record from locked join counters using (user_id)`
+    )
+    .onConflictDoUpdate({
+      ...recordUpsert,
+      // Checked again, because another write can commit between the statement's snapshot and its lock.
+      setWhere: sql`${records.sequence} = (select expected_sequence from locked where user_id = excluded.user_id)`
+    })
+    .returning({
+      userId: records.userId,
+      epoch: sql<string>`(select epoch from counters where counters.user_id = ${records}.user_id)`,
+      sequence: records.sequence
+    })
+    .prepare('replace_records');
 };
 
 /** `sealedRecord` is null in the rows that do not fit in the page. */
@@ -83,6 +93,6 @@ export const prepareSyncQueries = (database: Database) => ({
     .from(records)
     .where(isRequestedRecord)
     .prepare('find_record'),
-  replaceRecord: prepareReplaceRecord(database),
+  replaceRecords: prepareReplaceRecords(database),
   listRecords: prepareListRecords(database)
 });

@@ -5,6 +5,7 @@ import type { Sealer } from '../crypto/sealer';
 import { type Database, runTransaction, type Transaction } from '../database/connection';
 import { createBatchedLookup } from '../database/createBatchedLookup';
 
+import { createBatchedReplace } from './createBatchedReplace';
 import { counterColumns, prepareSyncQueries, recordUpsert } from './preparedQueries';
 import { records, syncCounters } from './schema';
 import type { RecordSelection, SyncCounter, SyncStore } from './store';
@@ -44,6 +45,7 @@ export const createSqlSyncStore = (database: Database, sealer: Sealer): SyncStor
     (userIds) => queries.selectCounters.execute({ userIds }),
     ({ userId }) => userId
   );
+  const replaceRow = createBatchedReplace(queries.replaceRecords);
 
   const toRow = (userId: string, record: ServerRecord) => ({
     userId,
@@ -64,10 +66,7 @@ export const createSqlSyncStore = (database: Database, sealer: Sealer): SyncStor
       return row && { sequence: row.sequence, record: sealer.unseal<ServerRecord>(row.sealedRecord, userId) };
     },
 
-    replaceRecord: async (userId, record, expectedSequence) => {
-      const [counter] = await queries.replaceRecord.execute({ ...toRow(userId, record), expectedSequence });
-      return counter;
-    },
+    replaceRecord: (userId, record, expectedSequence) => replaceRow({ ...toRow(userId, record), expectedSequence }),
 
     updateRecords: (userId, selection, computeOutcome) =>
       runTransaction(database, async (transaction) => {
