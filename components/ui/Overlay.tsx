@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useIsHiddenByLock } from '@/hooks/useAppLock';
 
 import { AppSwitcherCover } from './AppSwitcherCover';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { GestureRoot } from './GestureRoot';
 
 type Props = { label: string; onClose: () => void; children: ReactNode };
@@ -29,6 +30,7 @@ export const Overlay = ({ label, onClose, children }: Props) => {
           </View>
         </KeyboardAvoidingView>
       </GestureRoot>
+      <DoubleTapGuard />
       <AppSwitcherCover />
     </Modal>
   );

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { auditScreen } from './support/auditScreen';
+import { SMALL_PHONE_VIEWPORT } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import { openSignedIn } from './support/session';
 
@@ -98,4 +99,15 @@ test('signing out ends the session on the server', async ({ page, server, accoun
 
   await expect(getWelcomeButton(page)).toBeVisible();
   await expect.poll(async () => (await fetchUser(server, account)).status).toBe(401);
+});
+
+test('a double tap on "Delete account" does not confirm the deletion', async ({ page, server, account }) => {
+  // At this size the confirm button opens directly over the row.
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await openSignedIn(page, account, '/account');
+
+  await page.getByRole('button', { name: 'Delete account' }).dblclick();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  expect((await fetchUser(server, account)).status).toBe(200);
 });
