@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '@/components/ui/BackButton';
 import { NightScene } from '@/components/ui/NightScene';
 import { Text } from '@/components/ui/Text';
+import { usePreventRemove } from '@react-navigation/native';
 
 const MOON = { xPercent: 72, yPercent: 40, radius: 22 };
 
@@ -12,6 +13,8 @@ type Props = { title: string; onBack?: () => void; children: ReactNode };
 /** A form in a bottom panel over the night scene. The scene shrinks when the keyboard opens. */
 export const AuthLayout = ({ title, onBack, children }: Props) => {
   const insets = useSafeAreaInsets();
+  // The system's Back does the same as the button, so it keeps what was typed in the previous step.
+  usePreventRemove(onBack !== undefined, () => onBack?.());
   return (
     <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
       <View className="grow items-start px-2 pb-14" style={{ paddingTop: insets.top + 8 }}>

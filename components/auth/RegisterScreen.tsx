@@ -28,7 +28,7 @@ export const RegisterScreen = () => {
   if (sentCode) {
     return (
       <Formik
-        key={sentCode.pendingId}
+        key="confirmation"
         initialValues={{ code: '' }}
         validationSchema={verificationSchema}
         onSubmit={({ code }) => confirmation.mutate({ pendingId: sentCode.pendingId, code })}
@@ -36,7 +36,7 @@ export const RegisterScreen = () => {
         <AuthLayout title={t('verify.title')} onBack={discardSentCode}>
           <VerificationCodeField email={sentCode.input.email} />
           <SubmitButton label={t('verify.submit')} mutation={confirmation} />
-          <ResendCodeButton codeRequest={codeRequest} input={sentCode.input} />
+          <ResendCodeButton codeRequest={codeRequest} input={sentCode.input} onResent={confirmation.reset} />
         </AuthLayout>
       </Formik>
     );
@@ -46,7 +46,7 @@ export const RegisterScreen = () => {
     <Formik
       initialValues={codeRequest.variables ?? EMPTY_REGISTRATION}
       validationSchema={registrationSchema}
-      onSubmit={(values) => codeRequest.mutate(values)}
+      onSubmit={(values) => codeRequest.mutate(values, { onSuccess: confirmation.reset })}
     >
       <AuthLayout title={t('register.title')}>
         <FormField name="displayName" label={t('fields.displayName')} autoComplete="given-name" {...nameProps} />

@@ -35,7 +35,7 @@ export const ResetPasswordScreen = () => {
             enterKeyHint="go"
           />
           <SubmitButton label={t('reset.confirm')} mutation={confirmation} />
-          <ResendCodeButton codeRequest={codeRequest} input={sentCode.input} />
+          <ResendCodeButton codeRequest={codeRequest} input={sentCode.input} onResent={confirmation.reset} />
         </AuthLayout>
       </Formik>
     );
@@ -45,7 +45,7 @@ export const ResetPasswordScreen = () => {
     <Formik
       initialValues={codeRequest.variables ?? { email: '' }}
       validationSchema={passwordResetRequestSchema}
-      onSubmit={(values) => codeRequest.mutate(values)}
+      onSubmit={(values) => codeRequest.mutate(values, { onSuccess: confirmation.reset })}
     >
       <AuthLayout title={t('reset.title')}>
         <Text color="mist">{t('reset.message')}</Text>

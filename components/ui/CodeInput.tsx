@@ -12,10 +12,16 @@ type Props = Pick<TextInputProps, 'keyboardType' | 'autoComplete' | 'autoFocus' 
   onChangeText: (text: string) => void;
 };
 
-export const CodeInput = ({ label, length, ...inputProps }: Props) => (
+/** The input's text is invisible and hard to select, so a whole code that is pasted after `value` replaces it. */
+const removeReplacedCode = (text: string, value: string, length: number) =>
+  text.startsWith(value) && text.length >= value.length + length ? text.slice(value.length) : text;
+
+export const CodeInput = ({ label, length, value, onChangeText, ...inputProps }: Props) => (
   <CodeField
     aria-label={label}
     cellCount={length}
+    value={value}
+    onChangeText={(text) => onChangeText(removeReplacedCode(text, value, length))}
     // The library's default is `cellCount`, which would truncate a pasted code before it is normalized.
     maxLength={undefined}
     autoCapitalize="characters"

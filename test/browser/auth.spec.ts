@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@leeward/domain';
 
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
@@ -15,6 +16,14 @@ const submitSignIn = async (page, { email, password }) => {
   await getTextbox(page, 'E-mail').fill(email);
   await getTextbox(page, 'Password').fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+};
+
+const requestResetCode = async (page, { email }) => {
+  await page.goto('/sign-in');
+  await page.getByRole('button', { name: 'Forgot your password?' }).click();
+  await getTextbox(page, 'E-mail').fill(email);
+  await page.getByRole('button', { name: 'Send a code' }).click();
+  await page.getByRole('heading', { name: 'Check your e-mail' }).waitFor();
 };
 
 test('a new user registers with a mailed code and reaches Home', async ({ page, server }) => {
@@ -80,6 +89,35 @@ test('resets a forgotten password with a mailed code', async ({ page, server, ac
   await page.getByRole('button', { name: 'Set password and sign in' }).click();
 
   await expect(getHomeTab(page)).toBeVisible();
+});
+
+test('a pasted code replaces the code in the field', async ({ page, account }) => {
+  await requestResetCode(page, account);
+  await getTextbox(page, 'Six-digit code').fill('111111');
+
+  await page.keyboard.insertText('222 333');
+
+  await expect(getTextbox(page, 'Six-digit code')).toHaveValue('222333');
+});
+
+test('sending a new code clears the refused code and its error', async ({ page, server, account }) => {
+  await requestResetCode(page, account);
+  await getTextbox(page, 'Six-digit code').fill(server.mailbox.getLatestCode(account.email));
+  await getTextbox(page, 'New password').fill(NEW_PASSWORD);
+  server.clock.advance(DAY_MS);
+  await page.getByRole('button', { name: 'Set password and sign in' }).click();
+  await expect(page.getByText('That code no longer works.')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Send a new code' }).click();
+
+  await expect(getTextbox(page, 'Six-digit code')).toHaveValue('');
+  await expect(page.getByText('That code no longer works.')).toBeHidden();
+});
+
+test('system Back on the code step returns to the filled form', async ({ page, account }) => {
+  await requestResetCode(page, account);
+  await page.goBack();
+  await expect(getTextbox(page, 'E-mail')).toHaveValue(account.email);
 });
 
 test('signs in with Apple through the relay', async ({ page }) => {
