@@ -4,27 +4,19 @@ import { invalidateSubscription } from '@/stores/entitlement';
 import { getErrorCode } from '@/utils/errorMessages';
 import type { LessonActivities, LessonProgressData } from '@leeward/domain';
 
-import { useLocale } from './useLocale';
-import { usePersistedQuery } from './usePersistedQuery';
+import { useLocalizedQuery } from './useLocalizedQuery';
 import { updateRecord, useRecords } from './useRecords';
 
-export const useCourses = () => {
-  const locale = useLocale();
-  return usePersistedQuery({ queryKey: ['courses', locale], queryFn: () => fetchCourses(locale) });
-};
+export const useCourses = () => useLocalizedQuery(['courses'], fetchCourses);
 
 /** Answers from the device's copy too, so the caller must check the entitlement. */
-export const useLesson = (lessonId: string) => {
-  const locale = useLocale();
-  return usePersistedQuery({
-    queryKey: ['lesson', lessonId, locale],
-    queryFn: () =>
-      fetchLesson(lessonId, locale).catch((error: unknown) => {
-        if (getErrorCode(error) === 'premium_required') invalidateSubscription();
-        throw error;
-      })
-  });
-};
+export const useLesson = (lessonId: string) =>
+  useLocalizedQuery(['lesson', lessonId], (locale) =>
+    fetchLesson(lessonId, locale).catch((error: unknown) => {
+      if (getErrorCode(error) === 'premium_required') invalidateSubscription();
+      throw error;
+    })
+  );
 
 export const useLessonActivities = (): LessonActivities => {
   const { records } = useRecords('lessonProgress');

@@ -2,14 +2,11 @@ import { fetchMaps, fetchQuestions, submitAttempt } from '@/api/maps';
 import type { AutopilotMap } from '@leeward/domain';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { useLocale } from './useLocale';
+import { useLocalizedQuery } from './useLocalizedQuery';
 import { usePersistedQuery } from './usePersistedQuery';
 import { useUserId } from './useSession';
 
-export const useQuestions = () => {
-  const locale = useLocale();
-  return usePersistedQuery({ queryKey: ['questions', locale], queryFn: () => fetchQuestions(locale) });
-};
+export const useQuestions = () => useLocalizedQuery(['questions'], fetchQuestions);
 
 /** The user's maps, newest first. */
 export const useMaps = () => usePersistedQuery({ queryKey: ['maps'], queryFn: fetchMaps });

@@ -7,8 +7,10 @@ import { useUserId } from './useSession';
 /** The only queries that are written to the device. The compass holds another person's data and must never be listed. */
 type PersistedQueryName = 'content' | 'timeline' | 'questions' | 'maps' | 'courses' | 'lesson';
 
+export type PersistedQueryKey = readonly [PersistedQueryName, ...unknown[]];
+
 type Options<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'persister'> & {
-  queryKey: readonly [PersistedQueryName, ...unknown[]];
+  queryKey: PersistedQueryKey;
 };
 
 /** `useQuery` that first answers from the signed-in user's stored copy, then refreshes it. Appends the user id to `queryKey`. */

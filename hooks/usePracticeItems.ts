@@ -19,6 +19,12 @@ const createBundledItems = (locale: Locale): ContentItem[] =>
     };
   });
 
+/** The bundled cover needs no network. The whole bundled item wins if the stored catalogue is in the other language. */
+const mergeBundledItem = (item: ContentItem, bundledItem: ContentItem | undefined): ContentItem => {
+  if (!bundledItem) return item;
+  return item.locale === bundledItem.locale ? { ...item, coverUrl: bundledItem.coverUrl } : bundledItem;
+};
+
 /** The catalogue. Until it has loaded once, the items that are on the device: bundled and downloaded ones. */
 export const usePracticeItems = () => {
   const locale = useLocale();
@@ -32,9 +38,7 @@ export const usePracticeItems = () => {
     const sortedItems = [...items].sort(
       (first, second) => Number(bundledItems.has(second.id)) - Number(bundledItems.has(first.id))
     );
-    return new Map(
-      sortedItems.map((item) => [item.id, { ...item, coverUrl: bundledItems.get(item.id)?.coverUrl ?? item.coverUrl }])
-    );
+    return new Map(sortedItems.map((item) => [item.id, mergeBundledItem(item, bundledItems.get(item.id))]));
   }, [locale, query.data, downloads]);
   const items = useMemo(() => [...itemsById.values()], [itemsById]);
 

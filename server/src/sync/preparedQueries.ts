@@ -18,7 +18,6 @@ export const recordUpsert = {
   }
 };
 
-const isUserCounter = eq(syncCounters.userId, placeholder('userId'));
 const isUserRecord = eq(records.userId, placeholder('userId'));
 const isRequestedRecord = and(isUserRecord, eq(records.kind, placeholder('kind')), eq(records.id, placeholder('id')));
 
