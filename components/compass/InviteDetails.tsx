@@ -13,9 +13,11 @@ import { formatDate } from '@/utils/dates';
 import copyIcon from '@iconify-icons/mdi/content-copy';
 import shareIcon from '@iconify-icons/mdi/share-variant-outline';
 import type { OpenInvite } from '@leeward/domain';
+import { useNavigation } from '@react-navigation/native';
 
 export const InviteDetails = ({ invite: { code, expiresAt } }: { invite: OpenInvite }) => {
   const { t } = useTranslation('compass');
+  const navigation = useNavigation();
   const revocation = useCompassMutation(revokeInvite);
   const message = t('invite.message', { code, link: createURL(`join/${code}`) });
   const hasShareSheet = Platform.OS !== 'web' || 'share' in navigator;
@@ -48,6 +50,7 @@ export const InviteDetails = ({ invite: { code, expiresAt } }: { invite: OpenInv
         onPress={copyInvite}
       />
       <Notice message={t('invite.waiting')} />
+      <Button variant="secondary" label={t('join.open')} onPress={() => navigation.navigate('Join')} />
       <ErrorNotice error={revocation.error} />
       <Button
         variant="dangerText"

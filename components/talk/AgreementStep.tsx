@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrisisBanner } from '@/components/help/CrisisBanner';
 import { Button } from '@/components/ui/Button';
@@ -15,11 +16,13 @@ type Props = { agreement: string; onChange: (agreement: string) => void };
 
 export const AgreementStep = ({ agreement, onChange }: Props) => {
   const { t } = useTranslation('compass');
+  // With one id, a double tap saves one entry.
+  const [entryId] = useState(createId);
   const journalSave = useMutation({
     mutationFn: (insight: string) =>
       saveRecord(
         'journalEntry',
-        createId(),
+        entryId,
         createJournalEntryData(new Date(), { situation: t('talk.agreement.situation'), insight })
       ),
     onSuccess: () => onChange('')

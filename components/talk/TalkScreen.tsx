@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AbuseHelpCard } from '@/components/help/AbuseHelpCard';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SceneBanner } from '@/components/ui/SceneBanner';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
@@ -19,6 +20,7 @@ export const TalkScreen = () => {
   const { step, stepIndex, setStepIndex, participants, setParticipant, getNamedParticipant, agreement, setAgreement } =
     useTalkState();
   const isLastStep = stepIndex === TALK_STEPS.length - 1;
+  const isInProgress = stepIndex > 0 && !isLastStep;
 
   return (
     <Screen
@@ -26,7 +28,13 @@ export const TalkScreen = () => {
       isScrollable={false}
       onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
       footer={
-        <Button label={t(`talk.${step.kind}.next`)} onPress={isLastStep ? goBack : () => setStepIndex(stepIndex + 1)} />
+        <>
+          <Button
+            label={t(`talk.${step.kind}.next`)}
+            onPress={isLastStep ? goBack : () => setStepIndex(stepIndex + 1)}
+          />
+          <DoubleTapGuard key={stepIndex} />
+        </>
       }
     >
       {/* The key resets the scroll position at each step. */}
@@ -59,7 +67,7 @@ export const TalkScreen = () => {
         )}
         {step.kind === 'agreement' && <AgreementStep agreement={agreement} onChange={setAgreement} />}
       </ScreenScrollView>
-      <LeaveGuard isActive={agreement.trim() !== ''} />
+      <LeaveGuard isActive={isInProgress || agreement.trim() !== ''} />
     </Screen>
   );
 };

@@ -96,6 +96,16 @@ test('an invite link survives signing up', async ({ page, server, account }) => 
   await expect(page.getByRole('textbox', { name: 'Invite code' })).toHaveValue(code);
 });
 
+test('a user with an open invite can enter another code', async ({ page, server, account }) => {
+  const code = await createCompassClient(server, await server.createAccount({ displayName: 'User B' })).createCode();
+  await createCompassClient(server, account).createCode();
+  await openSignedIn(page, account, '/compass');
+
+  await enterCode(page, code);
+
+  await expect(page.getByText('You are linked with User B')).toBeVisible();
+});
+
 test('ending the link asks first', async ({ page, server, account }) => {
   await linkAccounts(server, account, await server.createAccount());
   await openSignedIn(page, account, '/compass');
@@ -125,4 +135,34 @@ test('two people talk it through offline and save their agreement', async ({ pag
   await pressButton('Finish');
 
   await expect(page.getByRole('button', { name: 'We talked it through' })).toBeVisible();
+});
+
+test('system Back in the middle of a talk asks first', async ({ page, account }) => {
+  await openSignedIn(page, account);
+  await page.getByRole('button', { name: 'Talk it through' }).click();
+  await page.getByRole('button', { name: 'We’re both willing' }).click();
+
+  await page.goBack();
+
+  await expect(page.getByRole('dialog')).toContainText('Discard your changes?');
+});
+
+test('a double tap saves the agreement once', async ({ page, account }) => {
+  await openSignedIn(page, account, '/talk');
+  for (const name of ['both willing', 'ready to talk', 'said it', 'that’s it', 'said it', 'that’s it']) {
+    await page.getByRole('button', { name }).click();
+  }
+  await page.getByRole('textbox', { name: 'We agree to' }).fill('Take a walk first');
+
+  await page.getByRole('button', { name: 'Save to my journal' }).dblclick();
+
+  await expect(page.getByText('Saved to your journal')).toBeVisible();
+  await page.goto('/journal');
+  await expect(page.getByRole('button', { name: 'We talked it through' })).toHaveCount(1);
+});
+
+test('a double tap does not skip the pause', async ({ page, account }) => {
+  await openSignedIn(page, account, '/talk');
+  await page.getByRole('button', { name: 'We’re both willing' }).dblclick();
+  await expect(page.getByText('First, a pause')).toBeVisible();
 });
