@@ -40,11 +40,12 @@ const SCREENS_BY_ACCOUNT: Record<string, ScreenVisit[]> = {
     { path: '/chest', text: 'Tarjetas guardadas' },
     { path: '/history', text: 'Después te sentiste mejor' },
     { path: '/compass', text: 'Las fortalezas de cada cual' },
-    { path: '/talk', text: 'Un teléfono, dos personas' },
-    { button: 'Queremos intentarlo', text: 'Mientras tanto' },
     { path: '/genogram', text: 'Toca a alguien' },
     { button: 'Ver como lista', text: 'Generación 1' },
-    { button: /^Arthur/, text: 'Ran the boatyard' }
+    { button: /^Arthur/, text: 'Ran the boatyard' },
+    { path: '/talk', text: 'Un teléfono, dos personas' },
+    { button: 'Queremos intentarlo', text: 'Mientras tanto' },
+    { path: '/today', text: '¿Descartar los cambios?' }
   ],
   Sam: [
     { path: '/courses', text: '2 de 8 lecciones completadas' },
