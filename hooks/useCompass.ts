@@ -1,24 +1,30 @@
+import { useSyncExternalStore } from 'react';
 import { fetchCompass } from '@/api/compass';
+import { useNetworkStore } from '@/stores/networkStore';
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { focusManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useLocale } from './useLocale';
 
 const POLL_INTERVAL_MS = 4000;
 
-/** Polls while the screen is focused. The reply is dropped when the screen closes, since it holds the partner's data. */
+/** Polls while the screen is visible. The reply holds the partner's data, so it is dropped whenever polling stops. */
 export const useCompass = () => {
   const locale = useLocale();
+  const isScreenFocused = useIsFocused();
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isOnline = useNetworkStore((network) => network.isOnline);
   const query = useQuery({
-    queryKey: ['compass', locale],
+    // With a gcTime of 0, a change of the key discards the previous reply.
+    queryKey: ['compass', locale, { isScreenFocused, isAppActive, isOnline }],
     queryFn: () => fetchCompass(locale),
-    enabled: useIsFocused(),
+    enabled: isScreenFocused && isAppActive,
     staleTime: 0,
     gcTime: 0,
     refetchInterval: POLL_INTERVAL_MS
   });
   // While the server cannot confirm the link, the partner may have ended it.
-  const isUnconfirmed = query.data?.state === 'ready' && (query.isError || query.isPaused);
+  const isUnconfirmed = query.data?.state === 'ready' && query.isError;
   return { query, compass: isUnconfirmed ? undefined : query.data };
 };
 

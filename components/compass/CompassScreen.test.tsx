@@ -1,7 +1,9 @@
 import { Share } from 'react-native';
+import { useNetworkStore } from '@/stores/networkStore';
 import { queryClient } from '@/stores/queryCache';
 import { mockApi } from '@/test/support/mockApi';
 import { renderScreen } from '@/test/support/renderScreen';
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { CompassScreen } from './CompassScreen';
@@ -36,5 +38,19 @@ test("hides the partner's side while the server cannot confirm the link", async 
   mockApi();
   await act(() => queryClient.refetchQueries());
   await screen.findByText('That didn’t load');
+  expect(screen.queryByText('Partner Name')).toBeNull();
+});
+
+test.each([
+  ['a reconnect', (isOnline) => useNetworkStore.setState({ isOnline })],
+  ['a return to the foreground', (isActive) => focusManager.setFocused(isActive)]
+])("does not show the partner's side again before the reply after %s", async (_event, setIsAvailable) => {
+  await renderCompass(READY_COMPASS);
+  await screen.findAllByText('Partner Name');
+  mockApi({ 'GET /compass': () => new Promise(() => undefined) });
+
+  await act(async () => setIsAvailable(false));
+  await act(async () => setIsAvailable(true));
+
   expect(screen.queryByText('Partner Name')).toBeNull();
 });
