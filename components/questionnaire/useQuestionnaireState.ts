@@ -3,7 +3,7 @@ import { updateRecord, useRecord } from '@/hooks/useRecords';
 import type { Question } from '@leeward/domain';
 
 // Shows the chosen answer briefly, and keeps a double tap from answering the next statement.
-const ADVANCE_DELAY_MS = 200;
+const ADVANCE_DELAY_MS = 350;
 
 const saveAnswer = (attemptId: string, questionId: string, answer: number) =>
   updateRecord('questionnaireAttempt', attemptId, (attempt) => ({

@@ -1,5 +1,6 @@
 import { useField, useFormikContext } from 'formik';
 import { translateErrorCode } from '@/utils/errorMessages';
+import { useIsMutating } from '@tanstack/react-query';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -9,6 +10,7 @@ export type FormFieldProps = Omit<TextFieldProps, 'value' | 'onChangeText' | 'er
 export const FormField = ({ name, ...props }: FormFieldProps) => {
   const [{ value }, { error, touched }, { setValue }] = useField<string>(name);
   const { submitForm } = useFormikContext();
+  const isRequestPending = useIsMutating() > 0;
   // Only a submit marks fields as touched: an error that appears on blur moves the button under the user's thumb.
   const errorMessage = touched && error ? translateErrorCode(error) : undefined;
   return (
@@ -16,7 +18,7 @@ export const FormField = ({ name, ...props }: FormFieldProps) => {
       value={value}
       onChangeText={(text) => void setValue(text)}
       errorMessage={errorMessage}
-      onSubmitEditing={props.enterKeyHint === 'go' ? submitForm : undefined}
+      onSubmitEditing={props.enterKeyHint === 'go' && !isRequestPending ? submitForm : undefined}
       {...props}
     />
   );

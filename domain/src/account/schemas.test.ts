@@ -17,6 +17,7 @@ test.each([
   ['', 'required', passwordSchema],
   ['🌊🌊🌊🌊', 'password_too_short', passwordSchema],
   ['a\ud83c', 'invalid_value', displayNameSchema],
+  ['\u200b', 'required', displayNameSchema],
   ['12345', 'invalid_code', verificationCodeSchema]
 ])('refuses %j with only the code %s', (input, code, schema) => {
   expect(() => schema.validateSync(input, { abortEarly: false })).toThrow(expect.objectContaining({ errors: [code] }));

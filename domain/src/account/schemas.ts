@@ -13,6 +13,7 @@ export const VERIFICATION_CODE_TTL_MINUTES = 10;
 const EMAIL_WITH_TOP_LEVEL_DOMAIN = /@.+\.[^.]{2,}$/;
 // Under the u flag, the surrogate range matches only unpaired surrogates.
 const CONTROL_OR_UNPAIRED_SURROGATE = /[\p{Cc}\ud800-\udfff]/u;
+const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
 const VERIFICATION_CODE_PATTERN = new RegExp(`^\\d{${VERIFICATION_CODE_LENGTH}}$`);
 
 const createRequiredString = (normalize: (text: string) => string = (text) => text) =>
@@ -43,7 +44,8 @@ export const passwordSchema = currentPasswordSchema.test(
 
 export const displayNameSchema = createRequiredString(collapseWhitespace)
   .test('maxCodePoints', 'too_long', (name) => !name || countCodePoints(name) <= MAX_DISPLAY_NAME_LENGTH)
-  .test('printable', 'invalid_value', (name) => !name || !CONTROL_OR_UNPAIRED_SURROGATE.test(name));
+  .test('printable', 'invalid_value', (name) => !name || !CONTROL_OR_UNPAIRED_SURROGATE.test(name))
+  .test('visible', 'required', (name) => !name || VISIBLE_CHARACTER.test(name));
 
 /** Casts a code such as "123 456" or "123-456" to its digits. */
 export const verificationCodeSchema = createRequiredString((code) =>
