@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { fetchCompass } from '@/api/compass';
 import { useNetworkStore } from '@/stores/networkStore';
 import { useIsFocused } from '@react-navigation/native';
@@ -14,9 +14,15 @@ export const useCompass = () => {
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isOnline = useNetworkStore((network) => network.isOnline);
+  const isPolling = isScreenFocused && isAppActive && isOnline;
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    if (!isPolling) void queryClient.resetQueries({ queryKey: ['compass'] });
+  }, [isPolling, queryClient]);
+
   const query = useQuery({
-    // With a gcTime of 0, a change of the key discards the previous reply.
-    queryKey: ['compass', locale, { isScreenFocused, isAppActive, isOnline }],
+    queryKey: ['compass', locale],
     queryFn: () => fetchCompass(locale),
     enabled: isScreenFocused && isAppActive,
     staleTime: 0,
