@@ -7,8 +7,6 @@ import { NavigationContainer } from '@react-navigation/native';
 
 import { ScreenStack } from '../ScreenStack';
 
-const LOCK_SCREENS = [{ name: 'Lock' as const, component: LockScreen }];
-
 /** While the app is locked, hides `children` without unmounting them, so that unlocking returns to the same state. */
 export const AppLockGuard = ({ children }: { children: ReactNode }) => {
   const isLocked = useIsHiddenByLock();
@@ -26,7 +24,7 @@ export const AppLockGuard = ({ children }: { children: ReactNode }) => {
         <View className="absolute inset-0 bg-night">
           <LockNavigatorContext value={true}>
             <NavigationContainer theme={NAVIGATION_THEME}>
-              <ScreenStack screens={LOCK_SCREENS} />
+              <ScreenStack screens={[{ name: 'Lock', component: LockScreen }]} />
             </NavigationContainer>
           </LockNavigatorContext>
         </View>
