@@ -27,6 +27,7 @@ export default defineConfig([
         { groups: [['^node:', '^react', '^\\w', '^@'], ['^\\u0000'], ['^\\.\\.'], ['^\\./.*/', '^\\.'], ['\\.css$']] }
       ],
       'simple-import-sort/exports': 'error',
+      curly: ['error', 'multi-line'],
       // Playwright requires a destructured first parameter in every fixture.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }]
     }

@@ -18,8 +18,9 @@ export const useDailyCard = () => {
   const isSaved = storedCard?.savedByUser === true;
 
   const toggleSaved = () => {
-    if (card)
+    if (card) {
       saveRecord('dailyCard', date, { date, contentItemId: card.id, savedByUser: !isSaved }).catch(showSaveError);
+    }
   };
   return { card, isLoading, isSaved, toggleSaved };
 };

@@ -30,8 +30,9 @@ export const DownloadButton = ({ item }: { item: ContentItem }) => {
   };
 
   const renderButton = () => {
-    if (isDownloaded)
+    if (isDownloaded) {
       return <IconButton icon={storedIcon} color="sea" label={t('remove')} onPress={() => setItemsToRemove([item])} />;
+    }
     if (isPreinstalled(item.mediaKey)) {
       return (
         <IconButton
@@ -42,8 +43,9 @@ export const DownloadButton = ({ item }: { item: ContentItem }) => {
         />
       );
     }
-    if (!transfer || transfer.errorCode)
+    if (!transfer || transfer.errorCode) {
       return <IconButton icon={downloadIcon} label={t('download')} onPress={downloadItem} />;
+    }
     return (
       <>
         <IconButton

@@ -31,8 +31,9 @@ export const describePerson = (person: GenogramPerson): string =>
 
 export const describeConnection = ({ role, relation }: Connection): string => {
   const { parentType, partnershipStatus } = createRelationChoice(role, relation);
-  if ((role === 'parent' || role === 'child') && parentType !== 'birth')
+  if ((role === 'parent' || role === 'child') && parentType !== 'birth') {
     return t(`qualifiedRoles.${role}.${parentType}`);
+  }
   if (role === 'partner' && partnershipStatus !== 'together') return t(`qualifiedRoles.partner.${partnershipStatus}`);
   return t(`roles.${role}`);
 };

@@ -10,9 +10,9 @@ export const AppLockRow = () => {
   const isEnabled = useAppLockStore((lock) => lock.isEnabled);
 
   const changeLock = async (isOn: boolean) => {
-    if (isOn && !(await getServices().deviceLock?.isEnrolled()))
+    if (isOn && !(await getServices().deviceLock?.isEnrolled())) {
       showToast({ message: t('lock.needsPasscode'), isError: true });
-    else await setAppLockEnabled(isOn);
+    } else await setAppLockEnabled(isOn);
   };
 
   return (

@@ -15,8 +15,9 @@ export const QueryFallback = ({ query }: Props) => {
   const isOnline = useNetworkStore((network) => network.isOnline);
 
   if (query.isFetching) return <Spinner />;
-  if (!isOnline)
+  if (!isOnline) {
     return <MessageCard icon={cloudOffIcon} color="mist" title={t('needsConnection')} message={t('offlineMessage')} />;
+  }
   if (!query.error) return <Spinner />;
   return (
     <MessageCard

@@ -110,8 +110,9 @@ export const pausePlayback = (): void => {
 /** Makes `item` the current item, paused at its start. If it already is the current item, it carries on. */
 export const selectItem = (item: ContentItem, firstAidNeed: FirstAidNeed | null = null): void => {
   const previous = getState();
-  if (previous.item?.id === item.id && previous.item.mediaKey === item.mediaKey)
+  if (previous.item?.id === item.id && previous.item.mediaKey === item.mediaKey) {
     return setState({ item, firstAidNeed });
+  }
   releaseChannels();
   setState({
     ...usePlaybackStore.getInitialState(),

@@ -45,8 +45,9 @@ export const PairsSection = ({ period, onSelect }: PatternSectionProps) => {
 
   const renderCell = ({ name, patternCounts }: EmotionCount, pattern: Pattern) => {
     const count = patternCounts[pattern];
-    if (count === 0)
+    if (count === 0) {
       return !isLargeText && <View key={pattern} className="min-h-touch flex-1 rounded-lg bg-night/40" />;
+    }
     const patternName = t(`patterns.${pattern}`, { ns: 'common' });
     const title = t('patterns.pair', { emotion: getEmotionLabel(t, name), pattern: patternName });
     const opacity = MIN_CELL_OPACITY + (count / highestCount) * (MAX_CELL_OPACITY - MIN_CELL_OPACITY);

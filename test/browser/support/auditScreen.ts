@@ -24,8 +24,9 @@ const findViolations = async (page: Page) => {
 
 /** Asserts that the screen has no WCAG 2.2 AA violation. With SCREENSHOT_DIRECTORY set, saves it at both phone sizes. */
 export const auditScreen = async (page: Page, screenName: string) => {
-  if (process.env.SCREENSHOT_DIRECTORY)
+  if (process.env.SCREENSHOT_DIRECTORY) {
     await saveScreenshots(page, path.join(process.env.SCREENSHOT_DIRECTORY, screenName));
+  }
   // Polls, because contrast is low during a fade-in.
   await expect.poll(() => findViolations(page), { message: `axe violations on ${screenName}` }).toEqual([]);
 };
