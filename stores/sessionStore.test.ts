@@ -78,3 +78,27 @@ test('repeats a clean-up that a kill interrupted', async () => {
 
   expect(listener).toHaveBeenNthCalledWith(2, { userId: TEST_USER.id, reason: 'signed_out' });
 });
+
+describe('after a failed clean-up', () => {
+  const listener = jest.fn();
+  let unsubscribe;
+
+  beforeEach(async () => {
+    listener.mockRejectedValueOnce(new Error('Storage is unavailable.'));
+    unsubscribe = onSessionEnd(listener);
+    await endSession('signed_out');
+  });
+
+  afterEach(() => unsubscribe());
+
+  test('the next launch repeats it', async () => {
+    await resumeSessionCleanup();
+    expect(listener).toHaveBeenCalledTimes(2);
+  });
+
+  test('the next launch keeps a session that started since', async () => {
+    await startSession(SESSION);
+    await resumeSessionCleanup();
+    expect(useSessionStore.getState()).toEqual(SESSION);
+  });
+});

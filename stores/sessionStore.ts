@@ -37,7 +37,9 @@ export const restoreSession = async (): Promise<void> => {
 
 export const startSession = async ({ token, user }: { token: string; user: User }): Promise<void> => {
   const { secrets, storage } = getServices();
-  await pendingCleanup;
+  await Promise.allSettled([pendingCleanup]);
+  // Otherwise the next launch would repeat the clean-up and end this session.
+  await storage.removeItems([UNFINISHED_CLEANUP_KEY]);
   await storage.setItem(USER_KEY, JSON.stringify(user));
   await secrets.setSecret(TOKEN_KEY, token);
   useSessionStore.setState({ token, user });
@@ -52,29 +54,28 @@ export const updateSessionUser = async (user: User): Promise<void> => {
 
 const cleanUpSession = async (event: SessionEndEvent) => {
   const { secrets, storage } = getServices();
+  useSessionStore.setState(SIGNED_OUT);
   // One failed step must not prevent the others.
-  await Promise.allSettled([
+  const results = await Promise.allSettled([
     storage.setItem(UNFINISHED_CLEANUP_KEY, JSON.stringify(event)),
     secrets.removeSecret(TOKEN_KEY),
     storage.removeItems([USER_KEY]),
     ...[...sessionEndListeners].map(async (listener) => listener(event))
   ]);
-  await storage.removeItems([UNFINISHED_CLEANUP_KEY]);
+  if (results.every(({ status }) => status === 'fulfilled')) await storage.removeItems([UNFINISHED_CLEANUP_KEY]);
 };
 
 export const endSession = async (reason: SessionEndReason): Promise<void> => {
   const { user } = useSessionStore.getState();
   if (!user) return;
-  useSessionStore.setState(SIGNED_OUT);
   pendingCleanup = cleanUpSession({ userId: user.id, reason });
   await pendingCleanup;
 };
 
-/** Finishes a clean-up that a kill interrupted. Call it once, after the listeners are registered. */
+/** Repeats a clean-up that failed or that a kill interrupted. Call it once, after the listeners are registered. */
 export const resumeSessionCleanup = async (): Promise<void> => {
   const serializedEvent = await getServices().storage.getItem(UNFINISHED_CLEANUP_KEY);
   if (!serializedEvent) return;
-  useSessionStore.setState(SIGNED_OUT);
   pendingCleanup = cleanUpSession(JSON.parse(serializedEvent) as SessionEndEvent);
   await pendingCleanup;
 };
