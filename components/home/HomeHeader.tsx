@@ -1,11 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { subscribeToDate } from '@/hooks/useToday';
 import { formatDate } from '@/utils/dates';
 import cogIcon from '@iconify-icons/mdi/cog-outline';
 import { useNavigation } from '@react-navigation/native';
+
+const getHourStartMs = () => new Date().setMinutes(0, 0, 0);
 
 const getDayPeriod = (hour: number) => {
   if (hour < 5) return 'night';
@@ -16,12 +19,7 @@ const getDayPeriod = (hour: number) => {
 export const HomeHeader = () => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const [now, setNow] = useState(() => new Date());
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => setNow(new Date()));
-    return () => subscription.remove();
-  }, []);
+  const now = new Date(useSyncExternalStore(subscribeToDate, getHourStartMs));
 
   return (
     <View className="-mr-2.5 mt-3 flex-row items-center">
