@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Formik } from 'formik';
 import { changePassword } from '@/api/account';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { useNextField } from '@/components/auth/useNextField';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
@@ -9,7 +10,7 @@ import { passwordChangeSchema } from '@leeward/domain';
 import { useMutation } from '@tanstack/react-query';
 
 export const PasswordForm = ({ onSaved }: { onSaved: () => void }) => {
-  const { t } = useTranslation(['settings', 'auth', 'common']);
+  const { t } = useTranslation(['settings', 'common']);
   const [newPasswordRef, currentPasswordProps] = useNextField();
   const passwordChange = useMutation({
     mutationFn: changePassword,
@@ -27,14 +28,7 @@ export const PasswordForm = ({ onSaved }: { onSaved: () => void }) => {
     >
       <>
         <PasswordField name="currentPassword" label={t('account.currentPassword')} {...currentPasswordProps} />
-        <PasswordField
-          ref={newPasswordRef}
-          name="newPassword"
-          label={t('auth:fields.newPassword')}
-          hint={t('auth:fields.newPasswordHint')}
-          isNewPassword
-          enterKeyHint="go"
-        />
+        <NewPasswordField ref={newPasswordRef} name="newPassword" />
         <SubmitButton label={t('common:actions.save')} mutation={passwordChange} />
       </>
     </Formik>

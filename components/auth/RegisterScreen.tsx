@@ -3,7 +3,6 @@ import { Formik } from 'formik';
 import { confirmRegistration, type Registration, requestRegistrationCode } from '@/api/auth';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
-import { PasswordField } from '@/components/ui/PasswordField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useMailedCode, useSignIn } from '@/hooks/useSignIn';
 import { registrationSchema, verificationSchema } from '@leeward/domain';
@@ -11,6 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
+import { NewPasswordField } from './NewPasswordField';
 import { ResendCodeButton } from './ResendCodeButton';
 import { useNextField } from './useNextField';
 import { VerificationCodeField } from './VerificationCodeField';
@@ -51,14 +51,7 @@ export const RegisterScreen = () => {
       <AuthLayout title={t('register.title')}>
         <FormField name="displayName" label={t('fields.displayName')} autoComplete="given-name" {...nameProps} />
         <EmailField ref={emailRef} {...emailProps} />
-        <PasswordField
-          ref={passwordRef}
-          name="password"
-          label={t('fields.password')}
-          hint={t('fields.newPasswordHint')}
-          isNewPassword
-          enterKeyHint="go"
-        />
+        <NewPasswordField ref={passwordRef} label={t('fields.password')} />
         <SubmitButton label={t('register.submit')} mutation={codeRequest} />
         <Button variant="text" isCompact label={t('register.privacy')} onPress={() => navigation.navigate('Privacy')} />
       </AuthLayout>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Formik } from 'formik';
 import { confirmPasswordReset, requestPasswordResetCode } from '@/api/auth';
-import { PasswordField } from '@/components/ui/PasswordField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { useMailedCode, useSignIn } from '@/hooks/useSignIn';
@@ -9,6 +8,7 @@ import { passwordResetRequestSchema, passwordResetSchema } from '@leeward/domain
 
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
+import { NewPasswordField } from './NewPasswordField';
 import { ResendCodeButton } from './ResendCodeButton';
 import { VerificationCodeField } from './VerificationCodeField';
 
@@ -27,13 +27,7 @@ export const ResetPasswordScreen = () => {
       >
         <AuthLayout title={t('verify.title')} onBack={discardSentCode}>
           <VerificationCodeField email={sentCode.input.email} />
-          <PasswordField
-            name="password"
-            label={t('fields.newPassword')}
-            hint={t('fields.newPasswordHint')}
-            isNewPassword
-            enterKeyHint="go"
-          />
+          <NewPasswordField />
           <SubmitButton label={t('reset.confirm')} mutation={confirmation} />
           <ResendCodeButton codeRequest={codeRequest} input={sentCode.input} onResent={confirmation.reset} />
         </AuthLayout>
