@@ -38,6 +38,7 @@ export const FONTS = {
 export const RADII = { card: 20, control: 14 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
+export const DOUBLE_TAP_TIMEOUT_MS = 350;
 export const MAX_CONTENT_WIDTH = 520;
 
 /** Returns the color as #RRGGBBAA. `opacity` is from 0 to 1. */

@@ -1,11 +1,10 @@
 import { Platform } from 'react-native';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
+import { createJSONStorage, persist } from 'zustand/middleware';
 import { i18n } from '@/locales/i18n';
+import { getServices } from '@/services/registry';
 import { type Locale, resolveLocale } from '@leeward/domain';
-
-import { createPersistStorage } from './persistStorage';
 
 /** Device-wide preferences. Null means that the device's own setting applies. */
 type Preferences = { locale: Locale | null; helpRegionCode: string | null };
@@ -14,7 +13,12 @@ export const usePreferencesStore = create<Preferences>()(
   persist((): Preferences => ({ locale: null, helpRegionCode: null }), {
     name: 'preferences',
     version: 1,
-    storage: createPersistStorage(),
+    storage: createJSONStorage(() => ({
+      getItem: (key) => getServices().storage.getItem(key),
+      setItem: (key, value) => getServices().storage.setItem(key, value),
+      removeItem: (key) => getServices().storage.removeItems([key])
+    })),
+    // Services are registered after this module loads.
     skipHydration: true
   })
 );

@@ -1,9 +1,7 @@
 import { useRef, useState } from 'react';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/constants/tokens';
 import { updateRecord, useRecord } from '@/hooks/useRecords';
 import type { Question } from '@leeward/domain';
-
-// Shows the chosen answer briefly, and keeps a double tap from answering the next statement.
-const ADVANCE_DELAY_MS = 350;
 
 const saveAnswer = (attemptId: string, questionId: string, answer: number) =>
   updateRecord('questionnaireAttempt', attemptId, (attempt) => ({
@@ -36,7 +34,8 @@ export const useQuestionnaireState = (attemptId: string, questions: Question[]) 
     try {
       await saveAnswer(attemptId, questionId, answer);
       setSaveError(null);
-      advanceTimer.current = setTimeout(() => showQuestion(questionIndex + 1), ADVANCE_DELAY_MS);
+      // Shows the chosen answer briefly, and keeps a double tap from answering the next statement.
+      advanceTimer.current = setTimeout(() => showQuestion(questionIndex + 1), DOUBLE_TAP_TIMEOUT_MS);
     } catch (error) {
       setSaveError(error);
     }

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-
-const DOUBLE_TAP_TIMEOUT_MS = 350;
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/constants/tokens';
 
 /** Covers its parent briefly after mounting, so the second tap of a double tap cannot press a control that just appeared. */
 export const DoubleTapGuard = () => {
